@@ -1,0 +1,69 @@
+"""Environment variables for development, tests and benchmarks."""
+
+import os
+from dataclasses import dataclass
+from pathlib import Path
+from urllib.parse import urlsplit
+
+from dotenv import dotenv_values
+from sqlalchemy import make_url
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
+REPOSITORY_ROOT = SERVER_DIRECTORY.parent
+
+
+@dataclass(frozen=True)
+class Profile:
+    """Keeps one use of PostgreSQL, Redis and the local ports apart from the others."""
+
+    database_suffix: str
+    redis_database: int | None
+    port_offset: int
+
+
+PROFILES = {
+    "dev": Profile(database_suffix="", redis_database=None, port_offset=0),
+    "e2e": Profile(database_suffix="_e2e", redis_database=1, port_offset=10_000),
+    "pytest": Profile(database_suffix="_pytest", redis_database=2, port_offset=11_000),
+    "bench": Profile(database_suffix="_bench", redis_database=3, port_offset=12_000),
+    "drift": Profile(database_suffix="_drift", redis_database=4, port_offset=13_000),
+}
+
+
+def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") -> dict[str, str]:
+    """Merge, in rising priority: derived values, dev.env, .env and the process environment."""
+    profile = PROFILES[profile_name]
+    file_values = {
+        **dotenv_values(SERVER_DIRECTORY / "dev" / "dev.env"),
+        **dotenv_values(REPOSITORY_ROOT / ".env"),
+    }
+    configured = {name: value or "" for name, value in file_values.items()} | dict(os.environ)
+    port_offset = int(configured["PORT_OFFSET"]) + profile.port_offset
+    api_port, metro_port, inbox_port = 8000 + port_offset, 8081 + port_offset, 8025 + port_offset
+    derived = {
+        "API_PORT": str(api_port),
+        "METRO_PORT": str(metro_port),
+        "INBOX_PORT": str(inbox_port),
+        "SMTP_PORT": str(2525 + port_offset),
+        "PUSH_RELAY_URL": f"http://127.0.0.1:{inbox_port}",
+        "CORS_ORIGINS": f"http://localhost:{metro_port},http://127.0.0.1:{metro_port}",
+        "MEDIA_DIR": str(REPOSITORY_ROOT / ".cache" / f"media-{profile_name}"),
+        "ILLUSTRATION_DIR": str(REPOSITORY_ROOT / "node_modules/@lobehub/fluent-emoji-3d/assets"),
+        "EXPO_PUBLIC_API_URL": f"http://{api_host}:{api_port}",
+        "EXPO_PUBLIC_INBOX_URL": f"http://{api_host}:{inbox_port}",
+    }
+    if profile.redis_database is None:
+        return derived | configured
+
+    # Tests never use a developer's mail server, relay, media directory or data.
+    database_url = make_url(configured["DATABASE_URL"])
+    database_url = database_url.set(database=f"{database_url.database}{profile.database_suffix}")
+    redis_url = urlsplit(configured["REDIS_URL"])._replace(path=f"/{profile.redis_database}")
+    isolated = {
+        "DATABASE_URL": database_url.render_as_string(hide_password=False),
+        "REDIS_URL": redis_url.geturl(),
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_TLS": "none",
+        "SMTP_USERNAME": "",
+    }
+    return configured | derived | isolated

@@ -1,0 +1,59 @@
+"""Assembles the routers into the HTTP API."""
+
+from fastapi import APIRouter, FastAPI
+from starlette.types import Lifespan
+
+from innerleaf.account.router import router as account_router
+from innerleaf.auth.router import router as auth_router
+from innerleaf.error_handlers import register_error_handlers
+from innerleaf.errors import (
+    InvalidFieldError,
+    MalformedRequestError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+    describe_errors,
+)
+from innerleaf.health.router import router as health_router
+from innerleaf.kits.router import router as kits_router
+from innerleaf.lab.router import router as lab_router
+from innerleaf.questionnaires.router import router as questionnaires_router
+from innerleaf.reports.router import router as reports_router
+
+MAX_BODY_BYTES = 1024 * 1024
+
+V1_ROUTERS = [
+    account_router,
+    auth_router,
+    kits_router,
+    lab_router,
+    questionnaires_router,
+    reports_router,
+]
+
+
+def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Build the routes with no settings or connections, which suffices to export the schema."""
+    api = FastAPI(
+        title="Innerleaf API",
+        version="1",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        max_body_size=MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    v1_router = APIRouter(
+        prefix="/v1",
+        responses={
+            413: {"description": "The request body exceeds the route's size limit."},
+            **describe_errors(
+                MalformedRequestError, UnauthorizedError, InvalidFieldError, ServiceUnavailableError
+            ),
+        },
+    )
+    for router in V1_ROUTERS:
+        v1_router.include_router(router)
+    api.include_router(v1_router)
+    api.include_router(health_router)
+    register_error_handlers(api)
+    return api

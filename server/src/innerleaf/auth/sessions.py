@@ -1,0 +1,89 @@
+"""Issues, checks and revokes session tokens."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from functools import cache
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from innerleaf.account.models import User
+from innerleaf.auth.models import AuthSession
+from innerleaf.errors import UnauthorizedError
+from innerleaf.settings import Settings
+
+SESSION_LIFETIME = timedelta(days=60)
+JWT_ALGORITHM = "HS256"
+
+SELECT_SESSION_OWNER = select(AuthSession.user_id).where(
+    AuthSession.id == bindparam("session_id"), AuthSession.expires_at > func.now()
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user_id: UUID
+    session_id: UUID
+
+
+@cache
+def load_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, JWT_ALGORITHM)
+
+
+def encode_token(settings: Settings, user: User, session_id: UUID, expires_at: datetime) -> str:
+    claims = {"sub": str(user.auth_subject), "sid": str(session_id), "exp": expires_at}
+    return jwt.encode(claims, load_signing_key(settings.jwt_secret.get_secret_value()))
+
+
+def create_session(session: AsyncSession, settings: Settings, user: User) -> str:
+    """Return the token of a new sign-in."""
+    session_id, expires_at = uuid4(), datetime.now(UTC) + SESSION_LIFETIME
+    session.add(AuthSession(id=session_id, user_id=user.id, expires_at=expires_at))
+    return encode_token(settings, user, session_id, expires_at)
+
+
+async def renew_session(
+    session: AsyncSession, settings: Settings, user: User, session_id: UUID
+) -> str:
+    """Return a new token. The previous one stays valid, so a lost response signs nobody out."""
+    expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    await session.execute(
+        update(AuthSession).where(AuthSession.id == session_id).values(expires_at=expires_at)
+    )
+    return encode_token(settings, user, session_id, expires_at)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(settings.jwt_secret.get_secret_value()),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["exp", "sub", "sid"]},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError from None
+    session_id = UUID(claims["sid"])
+    user_id = await session.scalar(SELECT_SESSION_OWNER, {"session_id": session_id})
+    if user_id is None:
+        raise UnauthorizedError
+    return Principal(user_id=user_id, session_id=session_id)
+
+
+async def revoke_sessions(
+    session: AsyncSession, user_id: UUID, condition: ColumnElement[bool]
+) -> None:
+    """Delete the user's sessions that meet `condition`, and a push token that they registered."""
+    revoked_ids = await session.scalars(
+        delete(AuthSession)
+        .where(AuthSession.user_id == user_id, condition)
+        .returning(AuthSession.id)
+    )
+    await session.execute(
+        update(User)
+        .where(User.id == user_id, User.push_session_id.in_(revoked_ids.all()))
+        .values(push_token=None, push_platform=None, push_session_id=None)
+    )

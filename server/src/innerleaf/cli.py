@@ -1,0 +1,24 @@
+"""The `innerleaf` command."""
+
+import json
+from pathlib import Path
+
+import typer
+
+from innerleaf.api import build_api
+from innerleaf.migrations import upgrade_database
+from innerleaf.settings import StorageSettings
+
+app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database at DATABASE_URL to the latest schema."""
+    upgrade_database(StorageSettings().database_url)
+
+
+@app.command("openapi")
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH."""
+    output_path.write_text(json.dumps(build_api().openapi(), indent=2) + "\n")

@@ -1,0 +1,47 @@
+"""The ASGI application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from redis.asyncio import Redis
+
+from innerleaf.api import build_api
+from innerleaf.auth.ip_limit import IpRateLimiter
+from innerleaf.database import Database
+from innerleaf.request_logging import RequestContextMiddleware, configure_logging
+from innerleaf.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 1
+
+
+@asynccontextmanager
+async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    app.state.database = Database(settings.database_url)
+    app.state.redis = Redis.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    app.state.ip_rate_limiter = IpRateLimiter(settings, app.state.redis)
+    yield
+    await app.state.redis.aclose()
+    await app.state.database.engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    configure_logging()
+    app = build_api(manage_connections)
+    app.state.settings = settings
+    app.add_middleware(RequestContextMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["ETag", "Retry-After"],
+    )
+    return app

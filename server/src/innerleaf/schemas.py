@@ -1,0 +1,22 @@
+"""The base model and field types of request and response bodies."""
+
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL text cannot store NUL, so every string in a request uses this pattern.
+WITHOUT_NUL = r"^[^\x00]*$"
+
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=WITHOUT_NUL)]
+ShortText = Annotated[TrimmedText, StringConstraints(min_length=1, max_length=80)]
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+    )
