@@ -1,6 +1,8 @@
 """Environment variables for development, tests and benchmarks."""
 
+import json
 import os
+import sys
 from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -67,3 +69,8 @@ def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") ->
         "SMTP_USERNAME": "",
     }
     return configured | derived | isolated
+
+
+if __name__ == "__main__":
+    # The browser tests read their addresses and keys from this output.
+    print(json.dumps(build_environment(sys.argv[1])))
