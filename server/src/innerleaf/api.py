@@ -5,6 +5,7 @@ from starlette.types import Lifespan
 
 from innerleaf.account.router import router as account_router
 from innerleaf.auth.router import router as auth_router
+from innerleaf.catalog.router import router as catalog_router
 from innerleaf.error_handlers import register_error_handlers
 from innerleaf.errors import (
     InvalidFieldError,
@@ -13,10 +14,14 @@ from innerleaf.errors import (
     UnauthorizedError,
     describe_errors,
 )
+from innerleaf.favourites.router import router as favourites_router
 from innerleaf.health.router import router as health_router
 from innerleaf.kits.router import router as kits_router
 from innerleaf.lab.router import router as lab_router
+from innerleaf.media.router import router as media_router
 from innerleaf.questionnaires.router import router as questionnaires_router
+from innerleaf.recipes.admin_router import router as recipes_admin_router
+from innerleaf.recipes.router import router as recipes_router
 from innerleaf.reports.router import router as reports_router
 
 MAX_BODY_BYTES = 1024 * 1024
@@ -24,9 +29,14 @@ MAX_BODY_BYTES = 1024 * 1024
 V1_ROUTERS = [
     account_router,
     auth_router,
+    catalog_router,
+    favourites_router,
     kits_router,
     lab_router,
+    media_router,
     questionnaires_router,
+    recipes_admin_router,
+    recipes_router,
     reports_router,
 ]
 

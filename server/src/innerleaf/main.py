@@ -10,6 +10,7 @@ from redis.asyncio import Redis
 from innerleaf.api import build_api
 from innerleaf.auth.ip_limit import IpRateLimiter
 from innerleaf.database import Database
+from innerleaf.recipes.index import RecipeIndexCache
 from innerleaf.request_logging import RequestContextMiddleware, configure_logging
 from innerleaf.settings import Settings
 
@@ -26,6 +27,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
     )
     app.state.ip_rate_limiter = IpRateLimiter(settings, app.state.redis)
+    app.state.recipe_index_cache = RecipeIndexCache()
     yield
     await app.state.redis.aclose()
     await app.state.database.engine.dispose()
