@@ -7,20 +7,21 @@ from innerleaf.catalog.illustrations import get_illustration_stem
 from innerleaf.catalog.reference import ReferenceEntry
 from innerleaf.catalog.schemas import IngredientCategory
 from innerleaf.catalog.text import normalize_text
+from innerleaf.diet import Allergen
 from innerleaf.media.generated_images import PALETTES, GeneratedImage
 
 DEFAULT_DISH_EMOJI = "🥘"
 
-# None of these shows meat or fish. An omitted dish type takes the default.
+# Once composed, none of these shows meat or fish. An omitted dish type takes the default.
 DISH_EMOJI = {
-    DishType.SOUP: "🥣",
+    DishType.SOUP: "🍲",
+    DishType.STEW: "🍲",
     DishType.CURRY: "🍛",
     DishType.SALAD: "🥗",
     DishType.NOODLES: "🍜",
-    DishType.PASTA: "🍜",
+    DishType.PASTA: "🍝",
     DishType.RICE: "🍚",
     DishType.PORRIDGE: "🥣",
-    DishType.EGGS: "🍳",
     DishType.PANCAKES: "🥞",
     DishType.BREAD: "🍞",
     DishType.FLATBREAD: "🫓",
@@ -31,7 +32,6 @@ DISH_EMOJI = {
     DishType.PIE: "🥧",
     DishType.DUMPLINGS: "🥟",
     DishType.FRITTERS: "🧆",
-    DishType.SKEWERS: "🍢",
     DishType.SUSHI: "🍙",
     DishType.DIP: "🥣",
     DishType.PICKLE: "🫙",
@@ -42,26 +42,30 @@ DISH_EMOJI = {
     DishType.DRINK: "🍹",
 }
 MEAT_DISH_EMOJI = {
-    DishType.SOUP: "🍲",
-    DishType.STEW: "🍲",
-    DishType.PASTA: "🍝",
     DishType.SANDWICH: "🥪",
     DishType.WRAP: "🌯",
     DishType.PIZZA: "🍕",
+    DishType.SKEWERS: "🍢",
 }
-FISH_DISH_EMOJI = {DishType.SUSHI: "🍣"}
+FISH_DISH_EMOJI = {DishType.SUSHI: "🍣", DishType.SKEWERS: "🍢"}
 
-# These dishes are pictured by their first ingredient of the given category.
+# These dishes are pictured by their first ingredient, if it is of the given category.
 MAIN_INGREDIENT_CATEGORIES = {
     DishType.VEGETABLES: IngredientCategory.VEGETABLES,
+    DishType.SKEWERS: IngredientCategory.VEGETABLES,
     DishType.FRUIT: IngredientCategory.FRUIT,
     DishType.POULTRY: IngredientCategory.MEAT,
     DishType.MEAT: IngredientCategory.MEAT,
     DishType.FISH: IngredientCategory.FISH_AND_SEAFOOD,
     DishType.SEAFOOD: IngredientCategory.FISH_AND_SEAFOOD,
 }
-UNPICTURED_CATEGORIES = {IngredientCategory.OILS_AND_FATS, IngredientCategory.OTHER}
-UNPICTURED_EMOJI = {"🧂", "💧", "🫙"}
+UNPICTURED_CATEGORIES = {
+    IngredientCategory.OILS_AND_FATS,
+    IngredientCategory.DRINKS,
+    IngredientCategory.OTHER,
+}
+# Salt and a jar say nothing about a dish, and the plate of pasta has meatballs.
+UNPICTURED_EMOJI = {"🧂", "🫙", "🍝"}
 
 
 def select_image(
@@ -83,9 +87,10 @@ def select_image(
 def _select_dish_emoji(dish_type: DishType | None, entries: list[ReferenceEntry]) -> str:
     if dish_type is None:
         return DEFAULT_DISH_EMOJI
-    for entry in entries:
-        if entry.category == MAIN_INGREDIENT_CATEGORIES.get(dish_type) and entry.illustration:
-            return entry.illustration
+    if entries and entries[0].category == MAIN_INGREDIENT_CATEGORIES.get(dish_type):
+        return entries[0].illustration or DEFAULT_DISH_EMOJI
+    if dish_type == DishType.EGGS and any(Allergen.EGGS in entry.allergens for entry in entries):
+        return "🍳"
     categories = {entry.category for entry in entries}
     if IngredientCategory.MEAT in categories and dish_type in MEAT_DISH_EMOJI:
         return MEAT_DISH_EMOJI[dish_type]

@@ -111,7 +111,7 @@ def _split_amount(text: str) -> tuple[float | None, float | None, str]:
 
 def _split_unit(text: str, *, has_amount: bool) -> tuple[str | None, str]:
     """Return the unit and the description, with notes on the amount moved behind the name."""
-    item_size = _ITEM_SIZE.match(text)
+    item_size = _ITEM_SIZE.match(text) if has_amount else None
     unit = _UNIT.match(text, item_size.end() if item_size else 0)
     if unit is None:
         return _split_trailing_unit(text) if has_amount else (None, text)

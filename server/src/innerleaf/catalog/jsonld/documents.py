@@ -1,6 +1,7 @@
 """Finds the recipe nodes in a JSON-LD or JSON Lines file."""
 
 import json
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
@@ -11,6 +12,9 @@ from innerleaf.catalog.jsonld.values import Node, has_type, list_values
 JSON_LINES_SUFFIXES = {".jsonl", ".ndjson"}
 CONTAINER_PROPERTIES = ["@graph", "mainEntity", "itemListElement", "item"]
 LINKED_PROPERTIES = ["author", "image", "license"]
+
+# An object that fills its line and is followed by another cannot start one JSON document.
+_ADJACENT_OBJECTS = re.compile(r"\s*\{.*\}[ \t]*\n\s*\{")
 
 
 @dataclass(frozen=True)
@@ -31,10 +35,8 @@ def read_records(path: Path) -> list[RecipeRecord | RecordProblem]:
         text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         raise CatalogError(f"{path.name}: the file is not UTF-8: {error}") from error
-    if path.suffix.lower() in JSON_LINES_SUFFIXES:
-        records = list(_read_lines(text))
-    else:
-        records = list(_read_document(text, path))
+    is_json_lines = path.suffix.lower() in JSON_LINES_SUFFIXES or _ADJACENT_OBJECTS.match(text)
+    records = list(_read_lines(text) if is_json_lines else _read_document(text, path))
     if not records:
         raise CatalogError(f"{path.name}: the file holds no schema.org Recipe")
     return records
@@ -44,9 +46,7 @@ def _read_document(text: str, path: Path) -> Iterator[RecipeRecord | RecordProbl
     try:
         document = json.loads(text)
     except (ValueError, RecursionError) as error:
-        raise CatalogError(
-            f"{path.name}: invalid JSON: {error}. A JSON Lines file needs the extension .jsonl"
-        ) from error
+        raise CatalogError(f"{path.name}: invalid JSON: {error}") from error
     for number, value in enumerate(list_values(document), start=1):
         yield from _read_value(value, f"item {number}")
 

@@ -1,0 +1,88 @@
+import pytest
+
+from tests.catalog.builders import build_node, build_recipe_with
+
+RECIPES = [
+    build_recipe_with("Gluten-Free Bread", "300 g rice flour", cuisines=["British"]),
+    build_recipe_with("Jalapeño poppers", "8 jalapeños", cuisines=["Mexican"]),
+    build_recipe_with("Sunday roast", "1 chicken", cuisines=["British"]),
+    build_recipe_with("Chicken tinga", "4 chicken thighs", cuisines=["Mexican"]),
+    build_recipe_with("Imam bayildi", "2 aubergines", cuisines=["Turkish"]),
+    build_recipe_with("Plain omelette", "3 eggs", cuisines=["French"]),
+    build_recipe_with("Calçots", "12 spring onions", cuisines=["Spanish"]),
+]
+
+
+@pytest.fixture
+def search_titles(client, user, load_recipes, get_ids_by_title):
+    load_recipes(*RECIPES)
+
+    def search(query, **parameters):
+        response = client.get(
+            "/v1/recipes/search", params={"query": query, **parameters}, headers=user.headers
+        )
+        titles_by_id = {recipe_id: title for title, recipe_id in get_ids_by_title().items()}
+        recipe_ids = response.raise_for_status().json()["recipeIds"]
+        return [titles_by_id[recipe_id] for recipe_id in recipe_ids]
+
+    return search
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_title"),
+    [
+        pytest.param("gluten free", "Gluten-Free Bread", id="hyphen"),
+        pytest.param("jalapeno", "Jalapeño poppers", id="accent"),
+        pytest.param("bay\u0131ld\u0131", "Imam bayildi", id="dotless-i"),
+        pytest.param("popper", "Jalapeño poppers", id="plural"),
+        pytest.param("eggplant", "Imam bayildi", id="american-name"),
+        pytest.param("green onions", "Calçots", id="american-phrase"),
+        pytest.param("omelet", "Plain omelette", id="american-dish"),
+        pytest.param("egplant", "Imam bayildi", id="typo-in-american-name"),
+        pytest.param("chiken roast", "Sunday roast", id="typo-in-first-word"),
+        pytest.param("eggpl", "Imam bayildi", id="unfinished-word"),
+        pytest.param("egg", "Plain omelette", id="finished-word"),
+        pytest.param("french", "Plain omelette", id="cuisine"),
+        pytest.param("bread with rice", "Gluten-Free Bread", id="stop-word"),
+        pytest.param("'tinga' & !(%:*\\", "Chicken tinga", id="operators"),
+    ],
+)
+def test_finds_only_the_expected_recipe(search_titles, query, expected_title):
+    assert search_titles(query) == [expected_title]
+
+
+@pytest.mark.parametrize("query", ["chicken", "chiken", "chikcen"])
+def test_lists_title_matches_first(search_titles, query):
+    assert search_titles(query) == ["Chicken tinga", "Sunday roast"]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "''", "xylophone", "chicken bread", "寿司"])
+def test_finds_nothing(search_titles, query):
+    assert search_titles(query) == []
+
+
+def test_filters_by_cuisine(search_titles):
+    assert search_titles("chicken", cuisine="British") == ["Sunday roast"]
+
+
+def test_empty_query_lists_the_cuisine(search_titles):
+    assert search_titles("", cuisine="Mexican") == ["Jalapeño poppers", "Chicken tinga"]
+
+
+def test_british_name_finds_imported_american_text(search_titles, import_nodes):
+    import_nodes(build_node("Fritters", recipeIngredient=["2 large zucchini, grated"]))
+
+    assert search_titles("courgettes") == ["Fritters"]
+
+
+def test_omits_an_archived_recipe(search_titles, load_recipes):
+    load_recipes(build_recipe_with("Chicken tinga", "4 chicken thighs"))
+
+    assert search_titles("chicken") == ["Chicken tinga"]
+
+
+@pytest.mark.parametrize("query", ["a" * 201, "soup\x00"], ids=["too-long", "nul"])
+def test_rejects_an_invalid_query(client, user, query):
+    response = client.get("/v1/recipes/search", params={"query": query}, headers=user.headers)
+
+    assert response.status_code == 422
