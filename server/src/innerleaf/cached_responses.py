@@ -14,7 +14,7 @@ NOT_MODIFIED_RESPONSES: dict[int | str, dict[str, Any]] = {
 class CachedJson:
     def __init__(self, body: bytes) -> None:
         self._body = body
-        self._gzip_body = gzip.compress(body, compresslevel=6)
+        self._gzip_body = gzip.compress(body)
         self._entity_tag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
 
     def build_response(self, request: Request) -> Response:

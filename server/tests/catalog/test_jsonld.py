@@ -23,6 +23,8 @@ def read_draft(**properties):
         ("graph.jsonld", json.dumps({"@graph": [{"@type": "WebSite"}, SOUP]}), ["Soup"]),
         ("page.json", json.dumps({"@type": "WebPage", "mainEntity": SOUP}), ["Soup"]),
         ("types.json", json.dumps(SOUP | {"@type": ["Article", "schema:Recipe"]}), ["Soup"]),
+        ("case.json", json.dumps(SOUP | {"@type": "recipe "}), ["Soup"]),
+        ("array.jsonl", json.dumps([SOUP, STEW], indent=2), ["Soup", "Stew"]),
         ("bom.json", "\ufeff" + json.dumps(SOUP), ["Soup"]),
         ("lines.jsonl", f"{json.dumps(SOUP)}\r\n\r\n{json.dumps(STEW)}\r\n", ["Soup", "Stew"]),
         ("lines.json", f"{json.dumps(SOUP)}\n{json.dumps(STEW)}\n", ["Soup", "Stew"]),
@@ -127,6 +129,10 @@ def test_reads_the_total_time(properties, expected_minutes):
 )
 def test_reads_the_servings(recipe_yield, expected_servings):
     assert read_draft(recipeYield=recipe_yield).servings == expected_servings
+
+
+def test_composes_decomposed_accents():
+    assert read_draft(name="Cre\u0300me").title == "Crème"
 
 
 def test_splits_and_capitalises_cuisines():

@@ -40,6 +40,8 @@ def search_titles(client, user, load_recipes, get_ids_by_title):
         pytest.param("omelet", "Plain omelette", id="american-dish"),
         pytest.param("egplant", "Imam bayildi", id="typo-in-american-name"),
         pytest.param("chiken roast", "Sunday roast", id="typo-in-first-word"),
+        pytest.param("braed", "Gluten-Free Bread", id="swapped-letters"),
+        pytest.param("halapeno", "Jalapeño poppers", id="wrong-first-letter"),
         pytest.param("eggpl", "Imam bayildi", id="unfinished-word"),
         pytest.param("egg", "Plain omelette", id="finished-word"),
         pytest.param("french", "Plain omelette", id="cuisine"),

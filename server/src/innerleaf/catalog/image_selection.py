@@ -104,7 +104,7 @@ def _rank_ingredient_emoji(title: str, entries: list[ReferenceEntry]) -> list[st
     normalized_title = f" {normalize_text(title)} "
 
     def is_in_title(entry: ReferenceEntry) -> bool:
-        return any(f" {normalize_text(name)} " in normalized_title for name in entry.names)
+        return any(f" {name} " in normalized_title for name in entry.normalized_names)
 
     ranked_emoji = [
         entry.illustration

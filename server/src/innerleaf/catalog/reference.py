@@ -1,6 +1,6 @@
 """The ingredient reference: what each food is called, contains and is made from."""
 
-from functools import cache
+from functools import cache, cached_property
 from pathlib import Path
 
 from pydantic import BaseModel, ConfigDict, ValidationError
@@ -25,9 +25,9 @@ class ReferenceEntry(BaseModel):
     illustration: str | None = None
     substitutes: list[str] = []
 
-    @property
-    def names(self) -> list[str]:
-        return [self.name, *self.aliases]
+    @cached_property
+    def normalized_names(self) -> list[str]:
+        return [normalize_text(name) for name in [self.name, *self.aliases]]
 
     @property
     def suitable_diets(self) -> list[DietType]:
@@ -41,8 +41,8 @@ class IngredientReference:
         self.entries = entries
         self._entries_by_name: dict[str, ReferenceEntry] = {}
         for entry in entries:
-            for name in entry.names:
-                owner = self._entries_by_name.setdefault(normalize_text(name), entry)
+            for name in entry.normalized_names:
+                owner = self._entries_by_name.setdefault(name, entry)
                 if owner is not entry:
                     raise CatalogError(f"{name!r} names both {owner.name!r} and {entry.name!r}")
         self.words = {word for name in self._entries_by_name for word in name.split()}

@@ -88,8 +88,8 @@ class RecipeWriter:
 
 async def rebuild_search_words(session: AsyncSession) -> None:
     """Imported ingredient text is left out, so that its own typos do not count as words."""
-    reference_names = [name for entry in get_reference().entries for name in entry.names]
-    word_counts = Counter(split_words(" ".join(reference_names)))
+    reference_names = [name for entry in get_reference().entries for name in entry.normalized_names]
+    word_counts = Counter(" ".join(reference_names).split())
     for title, cuisine in await session.execute(
         select(Recipe.title, Recipe.cuisine).where(~Recipe.archived)
     ):

@@ -57,7 +57,13 @@ class SearchWord(Base):
 
     __tablename__ = "search_words"
     __table_args__ = (
-        Index(None, "word", postgresql_using="gist", postgresql_ops={"word": "gist_trgm_ops"}),
+        Index(
+            None,
+            "word",
+            postgresql_using="gin",
+            postgresql_ops={"word": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     # The "C" collation lets the primary key serve prefix queries.

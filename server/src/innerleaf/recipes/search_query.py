@@ -3,7 +3,6 @@
 from itertools import product
 
 from innerleaf.catalog.reference import IngredientReference
-from innerleaf.catalog.text import normalize_text
 
 MAX_PHRASE_LENGTH = 4
 
@@ -53,13 +52,13 @@ def _read_term(
 
 
 def _list_synonyms(phrase: str, reference: IngredientReference) -> list[str]:
-    # "cooked chickpeas" is omitted for "chickpeas", whose matches already include it.
-    other_names = [
-        name for name in _list_names(phrase, reference) if f" {phrase} " not in f" {name} "
+    names = {phrase, WORD_SYNONYMS.get(phrase, phrase), *_list_names(phrase, reference)}
+    # "cooked chickpeas" is omitted beside "chickpeas", whose matches already include it.
+    return [
+        name for name in names if not any(f" {other} " in f" {name} " for other in names - {name})
     ]
-    return [phrase, WORD_SYNONYMS.get(phrase, phrase), *other_names]
 
 
 def _list_names(phrase: str, reference: IngredientReference) -> list[str]:
     entry = reference.find_entry(phrase) or reference.find_entry(f"{phrase}s")
-    return [normalize_text(name) for name in entry.names] if entry else []
+    return entry.normalized_names if entry else []

@@ -1,6 +1,6 @@
 """Completes and corrects search words against the catalog's vocabulary."""
 
-from difflib import get_close_matches
+from difflib import SequenceMatcher
 
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,19 +8,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 MIN_CORRECTABLE_LENGTH = 4
 MIN_CORRECTION_SIMILARITY = 0.75
 
-# `completions` starts with the word itself if the vocabulary has it. Words hold only letters and
-# digits, so every word with a given prefix sorts below that prefix followed by U+10FFFF.
+# Every word with a given prefix sorts below that prefix followed by U+10FFFF. Trigrams miss two
+# swapped letters in a short word, so edit distance adds candidates with the same first letter.
 SELECT_CANDIDATES = text("""
     SELECT typed.word,
         ARRAY(
             SELECT word FROM search_words
             WHERE word >= typed.word AND word < typed.word || chr(1114111)
-            ORDER BY word = typed.word DESC, frequency DESC, word LIMIT 20
+            ORDER BY frequency DESC, word LIMIT 20
         ) AS completions,
         ARRAY(
-            SELECT word FROM search_words ORDER BY word <-> typed.word LIMIT 20
+            SELECT word FROM search_words
+            WHERE word % typed.word
+                OR word >= left(typed.word, 1) AND word < left(typed.word, 1) || chr(1114111)
+                AND levenshtein_less_equal(left(word, 50), left(typed.word, 50), 2) <= 2
+            ORDER BY frequency DESC, word LIMIT 50
         ) AS similar_words
     FROM unnest(CAST(:words AS text[])) AS typed(word)
+    WHERE NOT EXISTS (SELECT FROM search_words WHERE word = typed.word)
 """)
 
 
@@ -36,10 +41,17 @@ async def suggest_spellings(
     suggestions = {}
     rows = await session.execute(SELECT_CANDIDATES, {"words": list(words)})
     for word, completions, similar_words in rows:
-        if word in completions:
-            continue
         if word == last_word and completions:
             suggestions[word] = completions
-        elif len(word) >= MIN_CORRECTABLE_LENGTH:
-            suggestions[word] = get_close_matches(word, similar_words, 1, MIN_CORRECTION_SIMILARITY)
+        elif correction := select_correction(word, similar_words):
+            suggestions[word] = [correction]
     return suggestions
+
+
+def select_correction(word: str, candidates: list[str]) -> str | None:
+    """Return the most similar candidate, and the earliest of equally similar ones."""
+    if len(word) < MIN_CORRECTABLE_LENGTH or not candidates:
+        return None
+    similarities = {other: SequenceMatcher(None, word, other).ratio() for other in candidates}
+    closest_word = max(candidates, key=lambda candidate: similarities[candidate])
+    return closest_word if similarities[closest_word] >= MIN_CORRECTION_SIMILARITY else None

@@ -8,7 +8,16 @@ from innerleaf.recipes.schemas import Course
 
 Label = TypeVar("Label")
 
-COURSE_KEYWORDS = {
+
+def _index_by_keyword(keywords_by_label: dict[Label, str]) -> dict[str, Label]:
+    return {
+        keyword.removesuffix("s"): label
+        for label, keywords in keywords_by_label.items()
+        for keyword in keywords.split()
+    }
+
+
+_COURSE_KEYWORDS = {
     Course.BREAKFAST: "breakfast brunch",
     Course.MAIN: "main dinner lunch supper entree",
     Course.SIDE: "side sauce dressing condiment",
@@ -17,7 +26,7 @@ COURSE_KEYWORDS = {
     Course.DRINK: "drink beverage cocktail smoothie",
 }
 
-DISH_TYPE_KEYWORDS = {
+_DISH_TYPE_KEYWORDS = {
     DishType.SOUP: "soup broth chowder bisque",
     DishType.STEW: "stew goulash tagine casserole",
     DishType.CURRY: "curry dal dhal korma",
@@ -46,11 +55,11 @@ DISH_TYPE_KEYWORDS = {
     DishType.DRINK: "drink beverage cocktail smoothie juice punch",
 }
 
+COURSES_BY_KEYWORD = _index_by_keyword(_COURSE_KEYWORDS)
+DISH_TYPES_BY_KEYWORD = _index_by_keyword(_DISH_TYPE_KEYWORDS)
 
-def find_label(keywords_by_label: dict[Label, str], text: str) -> Label | None:
+
+def find_label(labels_by_keyword: dict[str, Label], text: str) -> Label | None:
     """Return the label of the last keyword in `text`, which is an English phrase's head noun."""
-    for word in reversed(split_words(text)):
-        for label, keywords in keywords_by_label.items():
-            if {word, word.removesuffix("s")}.intersection(keywords.split()):
-                return label
-    return None
+    labels = (labels_by_keyword.get(word.removesuffix("s")) for word in reversed(split_words(text)))
+    return next(filter(None, labels), None)

@@ -35,7 +35,10 @@ def read_records(path: Path) -> list[RecipeRecord | RecordProblem]:
         text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         raise CatalogError(f"{path.name}: the file is not UTF-8: {error}") from error
-    is_json_lines = path.suffix.lower() in JSON_LINES_SUFFIXES or _ADJACENT_OBJECTS.match(text)
+    has_json_lines_suffix = path.suffix.lower() in JSON_LINES_SUFFIXES
+    is_json_lines = _ADJACENT_OBJECTS.match(text) or (
+        has_json_lines_suffix and not text.startswith("[\n")
+    )
     records = list(_read_lines(text) if is_json_lines else _read_document(text, path))
     if not records:
         raise CatalogError(f"{path.name}: the file holds no schema.org Recipe")

@@ -17,7 +17,11 @@ from innerleaf.catalog.drafts import (
 )
 from innerleaf.catalog.errors import CatalogError, describe_validation_error
 from innerleaf.catalog.image_selection import select_image
-from innerleaf.catalog.jsonld.classification import COURSE_KEYWORDS, DISH_TYPE_KEYWORDS, find_label
+from innerleaf.catalog.jsonld.classification import (
+    COURSES_BY_KEYWORD,
+    DISH_TYPES_BY_KEYWORD,
+    find_label,
+)
 from innerleaf.catalog.jsonld.lists import parse_ingredients, read_ingredient_lines, read_steps
 from innerleaf.catalog.jsonld.values import (
     Node,
@@ -57,7 +61,7 @@ def build_draft(node: Node, reference: IngredientReference) -> RecipeDraft:
     recipe = _read_recipe(node)
     ingredients = parse_ingredients(recipe.ingredient_lines)
     category = " ".join(read_texts(node.get("recipeCategory")))
-    dish_type = find_label(DISH_TYPE_KEYWORDS, f"{category} {recipe.title}")
+    dish_type = find_label(DISH_TYPES_BY_KEYWORD, f"{category} {recipe.title}")
     image = select_image(recipe.title, dish_type, _find_entries(ingredients, reference))
     has_credit = recipe.author or recipe.url or recipe.licence
     credit = RecipeCredit(author=recipe.author, url=recipe.url, licence=recipe.licence)
@@ -66,7 +70,7 @@ def build_draft(node: Node, reference: IngredientReference) -> RecipeDraft:
         source_key=hashlib.sha256(identity.encode()).hexdigest(),
         title=recipe.title,
         cuisine=recipe.cuisines,
-        course=find_label(COURSE_KEYWORDS, category),
+        course=find_label(COURSES_BY_KEYWORD, category),
         dish_type=dish_type,
         total_minutes=recipe.total_minutes,
         servings=recipe.servings,

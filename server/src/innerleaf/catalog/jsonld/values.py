@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 from datetime import timedelta
 from typing import Any
 
@@ -24,13 +25,13 @@ def list_values(value: object) -> list[Any]:
 def has_type(node: Node, type_name: str) -> bool:
     """Accept "Recipe", "schema:Recipe" and "https://schema.org/Recipe" alike."""
     type_names = [re.split("[:/]", str(value))[-1] for value in list_values(node.get("@type"))]
-    return type_name in type_names
+    return type_name.casefold() in (name.strip().casefold() for name in type_names)
 
 
 def split_lines(text: str) -> list[str]:
     """Return the non-blank lines of `text`, without HTML markup or repeated spaces."""
     plain_text = _INLINE_TAG.sub("", _LINE_BREAK_TAG.sub("\n", html.unescape(text)))
-    lines = _INVISIBLE_CHARACTERS.sub("", plain_text).splitlines()
+    lines = unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", plain_text)).splitlines()
     return [" ".join(line.split()) for line in lines if line.strip()]
 
 

@@ -10,6 +10,7 @@ down_revision = "accounts_and_kits"
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS fuzzystrmatch")
     op.create_table(
         "catalog_revision",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -80,8 +81,9 @@ def upgrade() -> None:
         "search_words",
         ["word"],
         unique=False,
-        postgresql_using="gist",
-        postgresql_ops={"word": "gist_trgm_ops"},
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_ops={"word": "gin_trgm_ops"},
     )
     op.create_table(
         "favourites",
