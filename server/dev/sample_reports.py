@@ -73,9 +73,14 @@ SUPPLEMENTS = [
 ]
 
 
+def is_form_of_base_food(ingredient: dict[str, Any]) -> bool:
+    """True for garlic powder and red lentils; false for tofu."""
+    return any(base in ingredient["name"] for base in ingredient.get("base_foods", []))
+
+
 @cache
 def load_scored_ingredients() -> list[dict[str, Any]]:
-    """Return whole foods. The app resolves their forms and products through baseFoods."""
+    """Leave out the forms of a food, which the app resolves through baseFoods."""
     paths = (files("innerleaf.catalog") / "data" / "ingredients").iterdir()
     return [
         entry
@@ -83,7 +88,7 @@ def load_scored_ingredients() -> list[dict[str, Any]]:
         for entry in tomllib.loads(path.read_text(encoding="utf-8"))["ingredient"]
         if entry["category"] in MEAN_SCORE_BY_CATEGORY
         and entry["name"] not in UNSCORED_FOODS
-        and (not entry.get("base_foods") or entry["name"] in FIXED_FOOD_SCORES)
+        and (not is_form_of_base_food(entry) or entry["name"] in FIXED_FOOD_SCORES)
     ]
 
 

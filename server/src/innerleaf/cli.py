@@ -21,6 +21,10 @@ def migrate_database() -> None:
 
 
 @app.command("openapi")
-def export_openapi(output_path: Path) -> None:
-    """Write the OpenAPI document to OUTPUT_PATH."""
-    output_path.write_text(json.dumps(build_api().openapi(), indent=2) + "\n")
+def export_openapi(output_path: Path, check: bool = False) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH, or with --check fail if that file differs."""
+    document = json.dumps(build_api().openapi(), indent=2) + "\n"
+    if not check:
+        output_path.write_text(document)
+    elif output_path.read_text() != document:
+        raise SystemExit(f"{output_path} is out of date. Run `npm run api:generate`.")

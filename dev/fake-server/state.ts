@@ -1,0 +1,52 @@
+import type { Schemas } from "@/shared/api/types";
+
+export interface FakeAccount {
+  profile: Schemas["Profile"];
+  tokens: string[];
+  kits: Schemas["LinkedKit"][];
+  reports: Schemas["ReportSummary"][];
+  foodScores: Schemas["FoodScore"][];
+  supplements: Schemas["SupplementSuggestion"][];
+}
+
+export interface FakeState {
+  accounts: FakeAccount[];
+}
+
+export function createState(): FakeState {
+  return {
+    accounts: [],
+  };
+}
+
+export function addAccount(
+  state: FakeState,
+  profile: Partial<Schemas["Profile"]> = {},
+): FakeAccount {
+  const id = `user-${Math.random().toString(36).slice(2)}`;
+  const account: FakeAccount = {
+    profile: {
+      id,
+      authSubject: id,
+      email: `${id}@example.org`,
+      displayName: null,
+      birthYear: null,
+      dietType: null,
+      allergies: [],
+      excludedFoods: [],
+      advisoryAckAt: null,
+      pushToken: null,
+      notifyResults: true,
+      hasPassword: false,
+      createdAt: new Date().toISOString(),
+      ...profile,
+    },
+    tokens: [`token-${id}`],
+    kits: [],
+    reports: [],
+    foodScores: [],
+    supplements: [],
+  };
+  state.accounts.push(account);
+  return account;
+}

@@ -1,0 +1,31 @@
+import { test } from "@playwright/test";
+
+import type { ApiClient } from "@/shared/api/client";
+import { FakeServer } from "@dev/fake-server/fakeServer";
+import { addAccount } from "@dev/fake-server/state";
+
+import { createAccount, createClient } from "./accounts";
+
+export interface Backend {
+  /** Returns a client that is signed in to a new, empty account. */
+  signUp(): Promise<ApiClient>;
+}
+
+function createRealBackend(): Backend {
+  return {
+    signUp: async () => (await createAccount("new")).api,
+  };
+}
+
+function createFakeBackend(): Backend {
+  const server = new FakeServer();
+  return {
+    signUp: async () => createClient(addAccount(server.state).tokens[0], server.fetch),
+  };
+}
+
+/** Runs one test against the real server and against the in-memory one. */
+export function testContract(title: string, runTest: (backend: Backend) => Promise<void>) {
+  test(`${title} (real server)`, () => runTest(createRealBackend()));
+  test(`${title} (in-memory server)`, () => runTest(createFakeBackend()));
+}

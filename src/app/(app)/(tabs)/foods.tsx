@@ -1,0 +1,1 @@
+export { FoodGuideScreen as default } from "@/features/food-guide/ui/screens/FoodGuideScreen";

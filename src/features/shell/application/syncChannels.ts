@@ -1,0 +1,4 @@
+import type { SyncChannel } from "@/shared/sync/syncChannel";
+
+/** Every kind of offline edit, so that the queue can replay one whose screen is not open. */
+export const SYNC_CHANNELS: SyncChannel<unknown>[] = [];

@@ -1,0 +1,73 @@
+import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+
+import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
+
+import { isRetryableError } from "./apiError";
+
+/** Raise this when a cached response changes shape; older entries are then refetched. */
+const CACHE_VERSION = "1";
+const STALE_TIME_MS = 30_000;
+
+/**
+ * The first element of a query key is the resource name that the server's events use, or one of
+ * these, which select another kind of storage.
+ */
+export const FILE_BACKED_RESOURCES = ["recipe-index", "ingredients"];
+export const UNSTORED_RESOURCE = "recipe-search";
+
+function createPersister(
+  storage: KeyValueStorage,
+): ReturnType<typeof experimental_createQueryPersister> {
+  const toStorageKey = (key: string): string => key.replace(/[[\]"]/g, "").replace(/[,:]/g, "_");
+  return experimental_createQueryPersister({
+    storage: {
+      getItem: (key) => storage.getItem(toStorageKey(key)),
+      setItem: (key, value) => storage.setItem(toStorageKey(key), value),
+      removeItem: (key) => storage.removeItem(toStorageKey(key)),
+    },
+    prefix: "query",
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    refetchOnRestore: "always",
+  });
+}
+
+/** A client whose queries are each stored under their own key and restored on first use. */
+export function createQueryClient(
+  storage: KeyValueStorage,
+  fileStorage: KeyValueStorage,
+): QueryClient {
+  const defaultPersister = createPersister(storage);
+  const filePersister = createPersister(fileStorage);
+  const isFileBacked = ([resource]: QueryKey): boolean =>
+    FILE_BACKED_RESOURCES.includes(`${resource}`);
+
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // With networkMode "always", a request made offline fails and shows Retry; it never hangs.
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: "always",
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
+        persister: defaultPersister.persisterFn,
+      },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+  for (const resource of FILE_BACKED_RESOURCES) {
+    queryClient.setQueryDefaults([resource], { persister: filePersister.persisterFn });
+  }
+  queryClient.setQueryDefaults([UNSTORED_RESOURCE], { persister: undefined });
+
+  // persisterFn stores fetched data only, so this stores what setQueryData writes.
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === "updated" && event.action.type === "success" && event.action.manual) {
+      const persister = isFileBacked(event.query.queryKey) ? filePersister : defaultPersister;
+      void persister.persistQuery(event.query);
+    }
+  });
+  return queryClient;
+}

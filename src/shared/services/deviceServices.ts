@@ -1,0 +1,13 @@
+import { readConfig } from "./config";
+import { deviceFileStorage } from "./deviceFileStorage";
+import { secureTokenStorage } from "./secureTokenStorage";
+import type { Services } from "./services";
+
+export function createDeviceServices(): Services {
+  return {
+    config: readConfig(),
+    fetch: (request) => fetch(request),
+    tokenStorage: secureTokenStorage,
+    fileStorage: deviceFileStorage,
+  };
+}

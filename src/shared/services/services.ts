@@ -1,0 +1,21 @@
+import { createContext } from "react";
+
+import type { KeyValueStorage, ListableStorage } from "@/shared/storage/keyValueStorage";
+import { useRequiredContext } from "@/shared/useRequiredContext";
+
+import type { AppConfig } from "./config";
+
+/** What the entry point passes to the app: its configuration and the device's facilities. */
+export interface Services {
+  config: AppConfig;
+  fetch: (request: Request) => Promise<Response>;
+  tokenStorage: KeyValueStorage;
+  /** For cached values that can exceed AsyncStorage's 2 MB entry limit on Android. */
+  fileStorage: ListableStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, "ServicesContext");
+}

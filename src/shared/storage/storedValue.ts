@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import type { KeyValueStorage } from "./keyValueStorage";
+
+const FORMAT_VERSION = 1;
+
+export interface StoredValue<Value> {
+  /** Resolves to undefined if the value is missing or damaged. */
+  read(): Promise<Value | undefined>;
+  write(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** One versioned, validated JSON value under its own key. */
+export function createStoredValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): StoredValue<Value> {
+  const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
+  return {
+    async read() {
+      const json = await storage.getItem(key);
+      if (json === null) return undefined;
+      try {
+        return envelopeSchema.parse(JSON.parse(json)).value;
+      } catch {
+        return undefined;
+      }
+    },
+    write: (value) => storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value })),
+    remove: () => storage.removeItem(key),
+  };
+}

@@ -1,0 +1,39 @@
+import { useCallback } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useAccountScope } from "@/shared/account/accountScope";
+import { showToast } from "@/shared/ui/toastStore";
+
+import type { SyncChannel } from "./syncChannel";
+
+/** The channel's changes that the server has not answered yet, oldest first. */
+export function usePendingChanges<Change>(channel: SyncChannel<Change>): Change[] {
+  return useStore(
+    useAccountScope().syncQueue.store,
+    useShallow(({ entries }) =>
+      entries
+        .filter((entry) => entry.channelName === channel.name)
+        .map((entry) => entry.change as Change),
+    ),
+  );
+}
+
+export function usePendingChangeCount(): number {
+  return useStore(useAccountScope().syncQueue.store, ({ entries }) => entries.length);
+}
+
+/** Returns a function with a stable identity that queues changes on the channel. */
+export function useEnqueue<Change>(channel: SyncChannel<Change>): (changes: Change[]) => void {
+  const { syncQueue } = useAccountScope();
+  return useCallback(
+    (changes) => {
+      syncQueue
+        .enqueue(channel, changes)
+        .catch(() =>
+          showToast({ message: "We couldn’t save that on your phone. Is its storage full?" }),
+        );
+    },
+    [syncQueue, channel],
+  );
+}

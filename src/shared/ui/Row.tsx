@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import type { ColorName } from "@/shared/theme/theme";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row, where it must not be another control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW_CLASS = "min-h-14 flex-row items-center gap-3 py-2.5";
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+}: RowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="subheading" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASS} active:opacity-60`}>
+      {content}
+    </Pressable>
+  );
+}
