@@ -18,11 +18,15 @@ SELECT_CANDIDATES = text("""
             ORDER BY frequency DESC, word LIMIT 20
         ) AS completions,
         ARRAY(
-            SELECT word FROM search_words
-            WHERE word % typed.word
-                OR word >= left(typed.word, 1) AND word < left(typed.word, 1) || chr(1114111)
-                AND levenshtein_less_equal(left(word, 50), left(typed.word, 50), 2) <= 2
-            ORDER BY frequency DESC, word LIMIT 50
+            SELECT word FROM (
+                SELECT word, frequency FROM search_words WHERE word % typed.word
+                UNION
+                SELECT word, frequency FROM search_words
+                WHERE word >= left(typed.word, 1) AND word < left(typed.word, 1) || chr(1114111)
+                    AND length(word) = length(typed.word) AND length(word) <= 8
+                    AND levenshtein(word, left(typed.word, 8)) <= 2
+            ) AS candidates
+            ORDER BY frequency DESC, word LIMIT 20
         ) AS similar_words
     FROM unnest(CAST(:words AS text[])) AS typed(word)
     WHERE NOT EXISTS (SELECT FROM search_words WHERE word = typed.word)
