@@ -12,7 +12,6 @@ const FEATURES = [
   "kits",
   "journal",
   "reports",
-  "report-export",
   "shopping",
   "recipes",
   "meal-plan",
