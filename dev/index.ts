@@ -3,8 +3,10 @@ import { registerApp } from "@/registerApp";
 import { createDeviceServices } from "@/shared/services/deviceServices";
 import { Platform } from "react-native";
 
+import { browserFileSharer } from "./fakes/browserFileSharer";
 import { createFakeServices } from "./fakes/fakeServices";
 
-const browserServices = Platform.OS === "web" ? createFakeServices() : {};
+const browserServices =
+  Platform.OS === "web" ? { ...createFakeServices(), fileSharer: browserFileSharer } : {};
 
 registerApp({ ...createDeviceServices(), ...browserServices });

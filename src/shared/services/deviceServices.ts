@@ -1,4 +1,5 @@
 import { readConfig } from "./config";
+import { deviceFileSharer } from "./deviceFileSharer";
 import { deviceFileStorage } from "./deviceFileStorage";
 import { secureTokenStorage } from "./secureTokenStorage";
 import type { Services } from "./services";
@@ -9,5 +10,6 @@ export function createDeviceServices(): Services {
     fetch: (request) => fetch(request),
     tokenStorage: secureTokenStorage,
     fileStorage: deviceFileStorage,
+    fileSharer: deviceFileSharer,
   };
 }

@@ -4,6 +4,7 @@ import type { KeyValueStorage, ListableStorage } from "@/shared/storage/keyValue
 import { useRequiredContext } from "@/shared/useRequiredContext";
 
 import type { AppConfig } from "./config";
+import type { FileSharer } from "./fileSharer";
 
 /** What the entry point passes to the app: its configuration and the device's facilities. */
 export interface Services {
@@ -12,6 +13,7 @@ export interface Services {
   tokenStorage: KeyValueStorage;
   /** For cached values that can exceed AsyncStorage's 2 MB entry limit on Android. */
   fileStorage: ListableStorage;
+  fileSharer: FileSharer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

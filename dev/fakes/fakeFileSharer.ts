@@ -1,0 +1,9 @@
+import type { FileSharer, TextFile } from "@/shared/services/fileSharer";
+
+export class FakeFileSharer implements FileSharer {
+  readonly sharedFiles: TextFile[] = [];
+
+  async shareTextFile(file: TextFile): Promise<void> {
+    this.sharedFiles.push(file);
+  }
+}
