@@ -3,6 +3,7 @@ import type { Schemas } from "@/shared/api/types";
 export interface FakeAccount {
   profile: Schemas["Profile"];
   tokens: string[];
+  favourites: Omit<Schemas["FavouriteRecipe"], "recipe">[];
   kits: Schemas["LinkedKit"][];
   reports: Schemas["ReportSummary"][];
   foodScores: Schemas["FoodScore"][];
@@ -11,11 +12,15 @@ export interface FakeAccount {
 
 export interface FakeState {
   accounts: FakeAccount[];
+  recipes: Schemas["RecipeDetail"][];
+  archivedRecipes: Schemas["RecipeDetail"][];
 }
 
 export function createState(): FakeState {
   return {
     accounts: [],
+    recipes: [],
+    archivedRecipes: [],
   };
 }
 
@@ -42,6 +47,7 @@ export function addAccount(
       ...profile,
     },
     tokens: [`token-${id}`],
+    favourites: [],
     kits: [],
     reports: [],
     foodScores: [],

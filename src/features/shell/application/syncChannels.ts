@@ -1,4 +1,5 @@
+import { favouritesChannel } from "@/features/recipes/infrastructure/favouritesChannel";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
 
 /** Every kind of offline edit, so that the queue can replay one whose screen is not open. */
-export const SYNC_CHANNELS: SyncChannel<unknown>[] = [];
+export const SYNC_CHANNELS: SyncChannel<unknown>[] = [favouritesChannel];
