@@ -24,8 +24,12 @@ module.exports = {
   content: ["./src/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
   darkMode: "media",
-  // Each Poppins weight is its own font family, so font-medium must not also set fontWeight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each Poppins weight is its own font family, so font-medium must not also set fontWeight.
+    fontWeight: false,
+    // A browser reset, which React Native components do not need.
+    preflight: false,
+  },
   theme: {
     colors: { ...colorClasses, transparent: "transparent", white: "#FFFFFF", black: "#000000" },
     fontFamily: { regular: [fonts.regular], medium: [fonts.medium], semibold: [fonts.semibold] },
