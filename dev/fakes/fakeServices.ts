@@ -2,12 +2,16 @@ import type { Services } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { FakeFileSharer } from "./fakeFileSharer";
+import { FakeDatePicker } from "./FakeDatePicker";
+import { fakeBarcodeScanner } from "./fakeBarcodeScanner";
 
 /** Stand-ins for the device facilities that neither a browser nor Jest has. */
 export function createFakeServices(): Omit<Services, "config" | "fetch"> {
   return {
     tokenStorage: AsyncStorage,
     fileStorage: AsyncStorage,
+    barcodeScanner: fakeBarcodeScanner,
+    DatePicker: FakeDatePicker,
     fileSharer: new FakeFileSharer(),
   };
 }

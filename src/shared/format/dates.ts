@@ -1,3 +1,5 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { parseISO } from "date-fns/parseISO";
@@ -5,6 +7,15 @@ import { parseISO } from "date-fns/parseISO";
 /** The calendar date in the device's time zone, as the API writes it: "2027-01-10". */
 export function toIsoDate(date: Date): string {
   return format(date, "yyyy-MM-dd");
+}
+
+export function addIsoDays(isoDate: string, dayCount: number): string {
+  return toIsoDate(addDays(parseISO(isoDate), dayCount));
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 function toDate(date: Date | string): Date {

@@ -1,3 +1,5 @@
+import { DeviceDatePicker } from "./DeviceDatePicker";
+import { cameraBarcodeScanner } from "./cameraBarcodeScanner";
 import { readConfig } from "./config";
 import { deviceFileSharer } from "./deviceFileSharer";
 import { deviceFileStorage } from "./deviceFileStorage";
@@ -10,6 +12,8 @@ export function createDeviceServices(): Services {
     fetch: (request) => fetch(request),
     tokenStorage: secureTokenStorage,
     fileStorage: deviceFileStorage,
+    barcodeScanner: cameraBarcodeScanner,
+    DatePicker: DeviceDatePicker,
     fileSharer: deviceFileSharer,
   };
 }

@@ -1,9 +1,11 @@
-import { createContext } from "react";
+import { type ComponentType, createContext } from "react";
 
 import type { KeyValueStorage, ListableStorage } from "@/shared/storage/keyValueStorage";
 import { useRequiredContext } from "@/shared/useRequiredContext";
 
+import type { BarcodeScanner } from "./barcodeScanner";
 import type { AppConfig } from "./config";
+import type { DatePickerProps } from "./datePicker";
 import type { FileSharer } from "./fileSharer";
 
 /** What the entry point passes to the app: its configuration and the device's facilities. */
@@ -13,6 +15,8 @@ export interface Services {
   tokenStorage: KeyValueStorage;
   /** For cached values that can exceed AsyncStorage's 2 MB entry limit on Android. */
   fileStorage: ListableStorage;
+  barcodeScanner: BarcodeScanner;
+  DatePicker: ComponentType<DatePickerProps>;
   fileSharer: FileSharer;
 }
 
