@@ -2,10 +2,17 @@ import { FakeApiError, type Route } from "./route";
 import { accountRoutes } from "./routes/account";
 import { kitRoutes } from "./routes/kits";
 import { recipeRoutes } from "./routes/recipes";
+import { questionnaireRoutes } from "./routes/questionnaires";
 import { reportRoutes } from "./routes/reports";
 import { createState, type FakeAccount, type FakeState } from "./state";
 
-const ROUTES: Route[] = [...accountRoutes, ...kitRoutes, ...recipeRoutes, ...reportRoutes];
+const ROUTES: Route[] = [
+  ...accountRoutes,
+  ...kitRoutes,
+  ...questionnaireRoutes,
+  ...recipeRoutes,
+  ...reportRoutes,
+];
 
 /** An in-memory stand-in for the API. The contract suite keeps it in step with the real one. */
 export class FakeServer {

@@ -5,6 +5,7 @@ export interface FakeAccount {
   tokens: string[];
   favourites: Omit<Schemas["FavouriteRecipe"], "recipe">[];
   kits: Schemas["LinkedKit"][];
+  questionnaires: Schemas["KitQuestionnaire"][];
   reports: Schemas["ReportSummary"][];
   foodScores: Schemas["FoodScore"][];
   supplements: Schemas["SupplementSuggestion"][];
@@ -12,6 +13,7 @@ export interface FakeAccount {
 
 export interface FakeState {
   accounts: FakeAccount[];
+  registeredKitCodes: string[];
   recipes: Schemas["RecipeDetail"][];
   archivedRecipes: Schemas["RecipeDetail"][];
 }
@@ -19,6 +21,7 @@ export interface FakeState {
 export function createState(): FakeState {
   return {
     accounts: [],
+    registeredKitCodes: [],
     recipes: [],
     archivedRecipes: [],
   };
@@ -49,6 +52,7 @@ export function addAccount(
     tokens: [`token-${id}`],
     favourites: [],
     kits: [],
+    questionnaires: [],
     reports: [],
     foodScores: [],
     supplements: [],

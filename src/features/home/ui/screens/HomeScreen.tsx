@@ -1,13 +1,25 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { useKits } from "@/features/kits/application/kitQueries";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { ScrollScreen } from "@/shared/ui/Screen";
-import { TitleBar } from "@/shared/ui/TitleBar";
+
+import { HomeHeader } from "../components/HomeHeader";
+import { HowItWorks } from "../components/HowItWorks";
+import { KitOverview } from "../components/KitOverview";
 
 export function HomeScreen(): ReactNode {
+  const queryClient = useQueryClient();
+  const kits = useKits();
   return (
-    <ScrollScreen header={<TitleBar title="Home" isTab />}>
+    <ScrollScreen
+      header={<HomeHeader />}
+      hero={<KitOverview kits={kits} />}
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
       <ConnectionBanner />
+      {kits.data?.length === 0 && <HowItWorks />}
     </ScrollScreen>
   );
 }

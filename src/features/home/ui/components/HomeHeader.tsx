@@ -1,0 +1,45 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useProfile } from "@/features/account/application/profileQueries";
+import { IconButton } from "@/shared/ui/IconButton";
+import { Text } from "@/shared/ui/Text";
+import { useToday } from "@/shared/useToday";
+
+export function HomeHeader(): ReactNode {
+  const displayName = useProfile().data?.displayName;
+  const today = useToday();
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconButton
+        icon="person-outline"
+        label="Settings"
+        variant="header"
+        onPress={() => router.push("/settings")}
+      />
+      <View className="flex-1">
+        <Text variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
+          {format(parseISO(today), "EEEE d MMMM")}
+        </Text>
+        <Text
+          variant="heading"
+          color="onHeader"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {displayName ? `Hello, ${displayName}` : "Hello"}
+        </Text>
+      </View>
+      <IconButton
+        icon="bag-handle-outline"
+        label="Shopping list"
+        variant="header"
+        onPress={() => router.push("/shopping")}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+
+import type { Kit } from "@/features/kits/domain/kit";
+import type { Loadable } from "@/shared/api/loadable";
+import { ErrorBanner } from "@/shared/ui/Banner";
+import { Card } from "@/shared/ui/Card";
+import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
+
+import { FirstKitCard } from "./FirstKitCard";
+import { KitCarousel } from "./KitCarousel";
+
+export function KitOverview({ kits }: { kits: Loadable<Kit[]> }): ReactNode {
+  if (kits.data?.length === 0) return <FirstKitCard />;
+  if (kits.data) return <KitCarousel kits={kits.data} />;
+  if (kits.error) return <ErrorBanner error={kits.error} onRetry={kits.refetch} />;
+  return (
+    <Card>
+      <Skeleton>
+        <SkeletonBlock className="mb-4 h-4 w-2/5 rounded-full" />
+        <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+        <SkeletonBlock className="h-7 w-3/5 rounded-full" />
+        <SkeletonBlock className="h-3 w-2/5 rounded-full" />
+      </Skeleton>
+    </Card>
+  );
+}
