@@ -1,5 +1,6 @@
 import { FakeApiError, type Route } from "./route";
 import { accountRoutes } from "./routes/account";
+import { ingredientRoutes } from "./routes/ingredients";
 import { kitRoutes } from "./routes/kits";
 import { recipeRoutes } from "./routes/recipes";
 import { questionnaireRoutes } from "./routes/questionnaires";
@@ -8,6 +9,7 @@ import { createState, type FakeAccount, type FakeState } from "./state";
 
 const ROUTES: Route[] = [
   ...accountRoutes,
+  ...ingredientRoutes,
   ...kitRoutes,
   ...questionnaireRoutes,
   ...recipeRoutes,

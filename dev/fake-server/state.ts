@@ -1,5 +1,7 @@
 import type { Schemas } from "@/shared/api/types";
 
+import { INGREDIENTS } from "../testing/foodFixtures";
+
 export interface FakeAccount {
   profile: Schemas["Profile"];
   tokens: string[];
@@ -13,6 +15,7 @@ export interface FakeAccount {
 
 export interface FakeState {
   accounts: FakeAccount[];
+  ingredients: Schemas["Ingredient"][];
   registeredKitCodes: string[];
   recipes: Schemas["RecipeDetail"][];
   archivedRecipes: Schemas["RecipeDetail"][];
@@ -21,6 +24,7 @@ export interface FakeState {
 export function createState(): FakeState {
   return {
     accounts: [],
+    ingredients: INGREDIENTS,
     registeredKitCodes: [],
     recipes: [],
     archivedRecipes: [],

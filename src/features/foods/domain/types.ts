@@ -1,0 +1,38 @@
+import type { Schemas } from "@/shared/api/types";
+
+export type Allergen = Schemas["Allergen"];
+export type DietType = Schemas["DietType"];
+export type FoodGroup = Schemas["FoodGroup"];
+/** A food that the lab scored. */
+export type FoodScore = Schemas["FoodScore"];
+/** An entry of the ingredient reference. */
+export type Ingredient = Schemas["Ingredient"];
+export type IngredientCategory = Schemas["IngredientCategory"];
+export type Supplement = Schemas["SupplementSuggestion"];
+
+export type DietaryRestrictions = Pick<
+  Schemas["Profile"],
+  "allergies" | "excludedFoods" | "dietType"
+>;
+
+/** What one ingredient name, line of free text or lab food means for one user. */
+export interface FoodAssessment {
+  /** The reference entries that the text names, in the order of the text. */
+  ingredients: Ingredient[];
+  /** The distinct lab foods that the text names or is made from. */
+  foods: FoodScore[];
+  /** The lowest-scoring of `foods`. Its group sets the flag. */
+  worstFood: FoodScore | null;
+  /** Every allergen, whether or not the user has that allergy. */
+  allergens: Allergen[];
+  /** The user's allergens and excluded foods that it holds, in lower case: ["tree nuts", "kiwi"]. */
+  allergyConflicts: string[];
+  isOutsideDiet: boolean;
+  /** The text has a word that is neither part of a known phrase nor a preparation word. */
+  isUnrecognized: boolean;
+  /** It is unrecognized and the user has allergies or excluded foods. */
+  isUnchecked: boolean;
+  /** It is no avoid food, has no allergy conflict, is within the diet and is not unchecked. */
+  isSuitable: boolean;
+  plantSpecies: string[];
+}
