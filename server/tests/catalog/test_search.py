@@ -9,6 +9,7 @@ RECIPES = [
     build_recipe_with("Chicken tinga", "4 chicken thighs", cuisines=["Mexican"]),
     build_recipe_with("Imam bayildi", "2 aubergines", cuisines=["Turkish"]),
     build_recipe_with("Plain omelette", "3 eggs", cuisines=["French"]),
+    build_recipe_with("Piperade", "2 red peppers", course="breakfast"),
     build_recipe_with("Calçots", "12 spring onions", cuisines=["Spanish"]),
 ]
 
@@ -44,6 +45,8 @@ def search_titles(client, user, load_recipes, get_ids_by_title):
         pytest.param("halapeno", "Jalapeño poppers", id="wrong-first-letter"),
         pytest.param("eggpl", "Imam bayildi", id="unfinished-word"),
         pytest.param("egg", "Plain omelette", id="finished-word"),
+        pytest.param("bell pepper", "Piperade", id="variety"),
+        pytest.param("breakfast", "Piperade", id="course"),
         pytest.param("french", "Plain omelette", id="cuisine"),
         pytest.param("bread with rice", "Gluten-Free Bread", id="stop-word"),
         pytest.param("'tinga' & !(%:*\\", "Chicken tinga", id="operators"),

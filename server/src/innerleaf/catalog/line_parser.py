@@ -71,7 +71,7 @@ _TRAILING_UNIT = re.compile(
     re.IGNORECASE,
 )
 _EQUIVALENT_MEASURES = re.compile(
-    rf"(?:\((?:{_APPROXIMATION}?{_MEASURE}(?: or |[ /,;]*))*\)|/ ?{_MEASURE}) ?", re.IGNORECASE
+    rf"(?:\((?:{_APPROXIMATION}?{_MEASURE}(?: or |[ /,;]*))*+\)|/ ?{_MEASURE}) ?", re.IGNORECASE
 )
 _AMOUNT_NOTE = re.compile(
     rf"(?P<note>\([^()]*\)|(?:plus |\+ ?){_MEASURE}|or (?:more|less|so)) ", re.IGNORECASE

@@ -52,6 +52,15 @@ class IngredientReference:
         """Look up a whole name or alias, ignoring case, accents and punctuation."""
         return self._entries_by_name.get(normalize_text(name))
 
+    def list_varieties(self, entry: ReferenceEntry) -> list[ReferenceEntry]:
+        """Return the kinds of `entry`, such as blue cheese and Roquefort for cheese."""
+        return [
+            variety
+            for other in self.entries
+            if other.base_foods == [entry.name] and other.category == entry.category
+            for variety in [other, *self.list_varieties(other)]
+        ]
+
     def _check_links(self) -> None:
         entry_names = {entry.name for entry in self.entries}
         for entry in self.entries:

@@ -1,5 +1,6 @@
 """Reads and validates the starter catalog's recipe files."""
 
+from functools import cache
 from pathlib import Path
 from typing import Annotated
 
@@ -83,6 +84,8 @@ def _build_draft(recipe: StarterRecipe, reference: IngredientReference) -> Recip
     )
 
 
+# Most lines, such as "1 tsp salt", occur in many recipes.
+@cache
 def _resolve_line(
     text: str, reference: IngredientReference
 ) -> tuple[RecipeIngredient, ReferenceEntry]:

@@ -9,10 +9,11 @@ from sqlalchemy import Text, bindparam, delete, func, literal_column, select, te
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from innerleaf.catalog.drafts import RecipeDraft
+from innerleaf.catalog.drafts import DishType, RecipeDraft
 from innerleaf.catalog.reference import get_reference
 from innerleaf.catalog.text import normalize_text, split_words
 from innerleaf.recipes.models import TEXT_SEARCH_CONFIGURATION, Recipe, RecipeSource, SearchWord
+from innerleaf.recipes.schemas import Course
 
 # A shorter word is more often the start of a longer one, so it is completed and not matched.
 MIN_SEARCH_WORD_LENGTH = 3
@@ -75,7 +76,7 @@ class RecipeWriter:
 
     def _build_row(self, draft: RecipeDraft, content_hash: str) -> dict[str, Any]:
         body_texts = [ingredient.name for ingredient in draft.ingredients]
-        body_texts += [*draft.cuisine, draft.dish_type or ""]
+        body_texts += [*draft.cuisine, draft.course or "", draft.dish_type or ""]
         return draft.model_dump(exclude={"dish_type"}) | {
             "source": self._source,
             "content_hash": content_hash,
@@ -94,6 +95,7 @@ async def rebuild_search_words(session: AsyncSession) -> None:
         select(Recipe.title, Recipe.cuisine).where(~Recipe.archived)
     ):
         word_counts.update(split_words(" ".join([title, *cuisine])))
+    word_counts.update(split_words(" ".join([*Course, *DishType])))
     rows = [
         {"word": word, "frequency": frequency}
         for word, frequency in word_counts.items()

@@ -1,4 +1,4 @@
-"""Full-text search over recipe titles, ingredients, cuisines and dish types."""
+"""Full-text search over recipe titles, ingredients, cuisines, courses and dish types."""
 
 from sqlalchemy import Integer, Text, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
