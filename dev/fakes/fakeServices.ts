@@ -2,6 +2,7 @@ import type { Services } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { FakeFileSharer } from "./fakeFileSharer";
+import { FakePdfExporter } from "./fakePdfExporter";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { fakeBarcodeScanner } from "./fakeBarcodeScanner";
 
@@ -13,5 +14,6 @@ export function createFakeServices(): Omit<Services, "config" | "fetch"> {
     barcodeScanner: fakeBarcodeScanner,
     DatePicker: FakeDatePicker,
     fileSharer: new FakeFileSharer(),
+    pdfExporter: new FakePdfExporter(),
   };
 }

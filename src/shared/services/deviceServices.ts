@@ -3,6 +3,7 @@ import { cameraBarcodeScanner } from "./cameraBarcodeScanner";
 import { readConfig } from "./config";
 import { deviceFileSharer } from "./deviceFileSharer";
 import { deviceFileStorage } from "./deviceFileStorage";
+import { devicePdfExporter } from "./devicePdfExporter";
 import { secureTokenStorage } from "./secureTokenStorage";
 import type { Services } from "./services";
 
@@ -15,5 +16,6 @@ export function createDeviceServices(): Services {
     barcodeScanner: cameraBarcodeScanner,
     DatePicker: DeviceDatePicker,
     fileSharer: deviceFileSharer,
+    pdfExporter: devicePdfExporter,
   };
 }

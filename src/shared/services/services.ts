@@ -7,6 +7,7 @@ import type { BarcodeScanner } from "./barcodeScanner";
 import type { AppConfig } from "./config";
 import type { DatePickerProps } from "./datePicker";
 import type { FileSharer } from "./fileSharer";
+import type { PdfExporter } from "./pdfExporter";
 
 /** What the entry point passes to the app: its configuration and the device's facilities. */
 export interface Services {
@@ -18,6 +19,7 @@ export interface Services {
   barcodeScanner: BarcodeScanner;
   DatePicker: ComponentType<DatePickerProps>;
   fileSharer: FileSharer;
+  pdfExporter: PdfExporter;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,0 +1,9 @@
+import type { PdfExporter, PdfSource } from "@/shared/services/pdfExporter";
+
+export class FakePdfExporter implements PdfExporter {
+  readonly sharedPdfs: PdfSource[] = [];
+
+  async sharePdf(source: PdfSource): Promise<void> {
+    this.sharedPdfs.push(source);
+  }
+}
