@@ -23,6 +23,7 @@ from innerleaf.questionnaires.router import router as questionnaires_router
 from innerleaf.recipes.admin_router import router as recipes_admin_router
 from innerleaf.recipes.router import router as recipes_router
 from innerleaf.reports.router import router as reports_router
+from innerleaf.shopping.router import router as shopping_router
 
 MAX_BODY_BYTES = 1024 * 1024
 
@@ -38,6 +39,7 @@ V1_ROUTERS = [
     recipes_admin_router,
     recipes_router,
     reports_router,
+    shopping_router,
 ]
 
 
