@@ -5,6 +5,7 @@ import { kitRoutes } from "./routes/kits";
 import { recipeRoutes } from "./routes/recipes";
 import { questionnaireRoutes } from "./routes/questionnaires";
 import { reportRoutes } from "./routes/reports";
+import { shoppingRoutes } from "./routes/shopping";
 import { createState, type FakeAccount, type FakeState } from "./state";
 
 const ROUTES: Route[] = [
@@ -14,6 +15,7 @@ const ROUTES: Route[] = [
   ...questionnaireRoutes,
   ...recipeRoutes,
   ...reportRoutes,
+  ...shoppingRoutes,
 ];
 
 /** An in-memory stand-in for the API. The contract suite keeps it in step with the real one. */

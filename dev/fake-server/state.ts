@@ -10,6 +10,7 @@ export interface FakeAccount {
   questionnaires: Schemas["KitQuestionnaire"][];
   reports: Schemas["ReportSummary"][];
   foodScores: Schemas["FoodScore"][];
+  shoppingItems: Schemas["ShoppingItem"][];
   supplements: Schemas["SupplementSuggestion"][];
 }
 
@@ -59,6 +60,7 @@ export function addAccount(
     questionnaires: [],
     reports: [],
     foodScores: [],
+    shoppingItems: [],
     supplements: [],
   };
   state.accounts.push(account);

@@ -4,7 +4,6 @@ import { dismissToast } from "@/shared/ui/toastStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 
-
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -14,7 +13,15 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    digestStringAsync: async (algorithm: string, text: string) =>
+      createHash(algorithm).update(text).digest("hex"),
+  };
+});
 
 // FlashList's own jestSetup leaves FlashList undefined in this version.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

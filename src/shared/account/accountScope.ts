@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient, type Credentials } from "@/shared/api/
 import { createQueryClient } from "@/shared/api/queryClient";
 import type { Services } from "@/shared/services/services";
 import { createNamespacedStorage, type KeyValueStorage } from "@/shared/storage/keyValueStorage";
+import { loadDeviceId } from "@/shared/sync/deviceId";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
 import { openSyncQueue, type SyncQueue } from "@/shared/sync/syncQueue";
 import { showToast } from "@/shared/ui/toastStore";
@@ -35,12 +36,13 @@ export async function openAccountScope(
   const storage = createNamespacedStorage(AsyncStorage, `data.${userId}`);
   const cacheStorage = createNamespacedStorage(AsyncStorage, `cache.${userId}`);
   const fileCacheStorage = createNamespacedStorage(services.fileStorage, `file-cache.${userId}`);
+  const queueStorage = createNamespacedStorage(services.fileStorage, `queue.${userId}`);
   const api = createApiClient(services, credentials);
   const queryClient = createQueryClient(cacheStorage, fileCacheStorage);
   const syncQueue = await openSyncQueue({
-    storage,
+    storage: queueStorage,
     channels,
-    context: { api, queryClient },
+    context: { api, queryClient, deviceId: await loadDeviceId(storage) },
     onRejected: () => showToast({ message: "One of your changes couldn’t be saved." }),
   });
 
@@ -71,7 +73,7 @@ export async function openAccountScope(
     },
     eraseCache,
     async eraseAllData() {
-      await Promise.all([eraseCache(), storage.destroy()]);
+      await Promise.all([eraseCache(), storage.destroy(), queueStorage.destroy()]);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 
+import { createChecksumStorage } from "@/shared/storage/checksumStorage";
 import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
 
 import { isRetryableError } from "./apiError";
@@ -13,19 +14,27 @@ const STALE_TIME_MS = 30_000;
  * The first element of a query key is the resource name that the server's events use, or one of
  * these, which select another kind of storage.
  */
-export const FILE_BACKED_RESOURCES = ["recipe-index", "recipe", "favourites", "ingredients"];
+export const FILE_BACKED_RESOURCES = [
+  "recipe-index",
+  "recipe",
+  "favourites",
+  "ingredients",
+  "shopping-items",
+];
 export const UNSTORED_RESOURCE = "recipe-search";
+
+const cacheWrites = new WeakMap<QueryClient, Promise<void>>();
+
+/** Resolves when everything given to `queryClient.setQueryData` so far is in storage. */
+export async function waitForCacheWrites(queryClient: QueryClient): Promise<void> {
+  await cacheWrites.get(queryClient);
+}
 
 function createPersister(
   storage: KeyValueStorage,
 ): ReturnType<typeof experimental_createQueryPersister> {
-  const toStorageKey = (key: string): string => key.replace(/[[\]"]/g, "").replace(/[,:]/g, "_");
   return experimental_createQueryPersister({
-    storage: {
-      getItem: (key) => storage.getItem(toStorageKey(key)),
-      setItem: (key, value) => storage.setItem(toStorageKey(key), value),
-      removeItem: (key) => storage.removeItem(toStorageKey(key)),
-    },
+    storage: createChecksumStorage(storage),
     prefix: "query",
     buster: CACHE_VERSION,
     maxAge: Infinity,
@@ -65,8 +74,14 @@ export function createQueryClient(
   // persisterFn stores fetched data only, so this stores what setQueryData writes.
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type === "updated" && event.action.type === "success" && event.action.manual) {
+      if (event.query.queryKey[0] === UNSTORED_RESOURCE) return;
       const persister = isFileBacked(event.query.queryKey) ? filePersister : defaultPersister;
-      void persister.persistQuery(event.query);
+      // A failed write loses nothing: the server has the data, and the next fetch stores it again.
+      const write = persister.persistQuery(event.query).catch(() => undefined);
+      cacheWrites.set(
+        queryClient,
+        waitForCacheWrites(queryClient).then(() => write),
+      );
     }
   });
   return queryClient;

@@ -8,7 +8,7 @@ export interface ListableStorage extends KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-export interface NamespacedStorage extends KeyValueStorage {
+export interface NamespacedStorage extends ListableStorage {
   /** Removes the namespace's keys and ignores later writes, such as a late response's. */
   destroy(): Promise<void>;
 }
@@ -18,17 +18,28 @@ export function createNamespacedStorage(
   namespace: string,
 ): NamespacedStorage {
   const prefix = `${namespace}.`;
+  const activeWrites = new Set<Promise<void>>();
   let isDestroyed = false;
+
+  async function getAllKeys(): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
   return {
+    getAllKeys,
     getItem: (key) => storage.getItem(prefix + key),
     async setItem(key, value) {
-      if (!isDestroyed) await storage.setItem(prefix + key, value);
+      if (isDestroyed) return;
+      const write = storage.setItem(prefix + key, value);
+      activeWrites.add(write);
+      await write.finally(() => activeWrites.delete(write));
     },
     removeItem: (key) => storage.removeItem(prefix + key),
     async destroy() {
       isDestroyed = true;
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      await Promise.all(keys.map((key) => storage.removeItem(key)));
+      await Promise.allSettled(activeWrites);
+      await Promise.all((await getAllKeys()).map((key) => storage.removeItem(prefix + key)));
     },
   };
 }

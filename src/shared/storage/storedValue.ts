@@ -5,7 +5,7 @@ import type { KeyValueStorage } from "./keyValueStorage";
 const FORMAT_VERSION = 1;
 
 export interface StoredValue<Value> {
-  /** Resolves to undefined if the value is missing or damaged. */
+  /** Resolves to undefined if the value is missing, unreadable or damaged. */
   read(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -20,10 +20,9 @@ export function createStoredValue<Value>(
   const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
   return {
     async read() {
-      const json = await storage.getItem(key);
-      if (json === null) return undefined;
       try {
-        return envelopeSchema.parse(JSON.parse(json)).value;
+        const json = await storage.getItem(key);
+        return json === null ? undefined : envelopeSchema.parse(JSON.parse(json)).value;
       } catch {
         return undefined;
       }

@@ -6,6 +6,8 @@ import type { ApiClient } from "@/shared/api/client";
 export interface SyncContext {
   api: ApiClient;
   queryClient: QueryClient;
+  /** Lets the server apply this device's changes in the order sent, whatever their times. */
+  deviceId: string;
 }
 
 /**

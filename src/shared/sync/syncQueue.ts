@@ -1,18 +1,15 @@
-import { z } from "zod";
 import { createStore, type StoreApi } from "zustand";
 
 import { ApiError } from "@/shared/api/apiError";
-import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
-import { createStoredValue } from "@/shared/storage/storedValue";
+import { waitForCacheWrites } from "@/shared/api/queryClient";
+import type { ListableStorage } from "@/shared/storage/keyValueStorage";
 
+import { openQueueStorage, type QueueEntry } from "./queueStorage";
 import type { SyncChannel, SyncContext } from "./syncChannel";
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const REJECTION_STATUSES = [400, 404, 409, 413, 422];
-
-const entrySchema = z.object({ channelName: z.string(), change: z.unknown() });
-type QueueEntry = z.infer<typeof entrySchema>;
 
 export interface SyncQueueState {
   entries: QueueEntry[];
@@ -29,21 +26,38 @@ export interface SyncQueue {
 }
 
 interface SyncQueueOptions {
-  storage: KeyValueStorage;
+  /** Holds nothing but the queue. */
+  storage: ListableStorage;
   channels: SyncChannel<unknown>[];
   context: SyncContext;
-  /** Called when the server refuses a change for good, which removes it from the queue. */
-  onRejected(error: ApiError): void;
+  /** Called when the server refuses a change for good, or when a stored one is unreadable. */
+  onRejected(): void;
 }
 
-function isRejection(error: unknown): error is ApiError {
+/** The channel's changes that the server has not answered yet, oldest first. */
+export function selectPendingChanges<Change>(
+  { entries }: SyncQueueState,
+  channel: SyncChannel<Change>,
+): Change[] {
+  return entries
+    .filter((entry) => entry.channelName === channel.name)
+    .map((entry) => entry.change as Change);
+}
+
+function isRejection(error: unknown): boolean {
   return error instanceof ApiError && REJECTION_STATUSES.includes(error.status ?? 0);
 }
 
-function takeBatch(entries: QueueEntry[], channelName: string, maxBatchSize: number): QueueEntry[] {
+function takeBatch(entries: QueueEntry[], channelName: string, maxBatchSize: number): unknown[] {
   const candidates = entries.slice(0, maxBatchSize);
   const endIndex = candidates.findIndex((entry) => entry.channelName !== channelName);
-  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+  return candidates.slice(0, endIndex === -1 ? undefined : endIndex).map((entry) => entry.change);
+}
+
+function getRetryDelayMs(failureCount: number, error: unknown): number {
+  const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  const retryAfterSeconds = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) : 0;
+  return Math.max(backoffMs, retryAfterSeconds * 1_000);
 }
 
 export async function openSyncQueue({
@@ -54,61 +68,68 @@ export async function openSyncQueue({
 }: SyncQueueOptions): Promise<SyncQueue> {
   const findChannel = (entry?: QueueEntry): SyncChannel<unknown> | undefined =>
     channels.find((channel) => channel.name === entry?.channelName);
-  const storedEntries = createStoredValue(storage, "sync-queue", z.array(entrySchema));
-  const entries = ((await storedEntries.read()) ?? []).filter(
-    (entry) => findChannel(entry)?.changeSchema.safeParse(entry.change).success,
+  const queueStorage = await openQueueStorage(
+    storage,
+    (entry) => findChannel(entry)?.changeSchema.safeParse(entry.change).success ?? false,
   );
-  const store = createStore<SyncQueueState>(() => ({ entries, failureCount: 0 }));
+  if (queueStorage.hasLostEntries) onRejected();
+  const store = createStore<SyncQueueState>(() => ({
+    entries: queueStorage.restoredEntries,
+    failureCount: 0,
+  }));
   let activeFlush: Promise<void> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  function setEntries(nextEntries: QueueEntry[]): Promise<void> {
-    store.setState({ entries: nextEntries });
-    return storedEntries.write(nextEntries);
-  }
-
   async function sendEntries(): Promise<void> {
     let batchSizeLimit = Infinity;
     while (!isStopped) {
-      const channel = findChannel(store.getState().entries[0]);
+      const { entries } = store.getState();
+      const channel = findChannel(entries[0]);
       if (!channel) return;
-      const maxBatchSize = Math.min(channel.maxBatchSize, batchSizeLimit);
-      const batch = takeBatch(store.getState().entries, channel.name, maxBatchSize);
+      const batch = takeBatch(
+        entries,
+        channel.name,
+        Math.min(channel.maxBatchSize, batchSizeLimit),
+      );
       try {
-        await channel.sendChanges(
-          batch.map((entry) => entry.change),
-          context,
-        );
+        await channel.sendChanges(batch, context);
       } catch (error) {
         if (!isRejection(error)) throw error;
         // Halving the batch isolates the rejected change, so that the others still apply.
         batchSizeLimit = Math.floor(batch.length / 2) || Infinity;
         if (batch.length > 1) continue;
-        onRejected(error);
+        onRejected();
       }
+      // The answer is stored before its changes are removed, so a restart shows one or the other.
+      await waitForCacheWrites(context.queryClient);
       // After stop(), the stored queue may belong to a newer instance for the same account.
       if (isStopped) return;
-      store.setState({ failureCount: 0 });
-      await setEntries(store.getState().entries.slice(batch.length));
+      store.setState({ entries: store.getState().entries.slice(batch.length), failureCount: 0 });
+      await queueStorage.removeOldestEntries(batch.length);
     }
   }
 
-  function scheduleRetry(): void {
+  function scheduleRetry(error: unknown): void {
     if (isStopped) return;
     const { failureCount } = store.getState();
     store.setState({ failureCount: failureCount + 1 });
-    retryTimer = setTimeout(
-      flush,
-      Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
-    );
+    retryTimer = setTimeout(flush, getRetryDelayMs(failureCount, error));
   }
 
   function flush(): Promise<void> {
     clearTimeout(retryTimer);
-    activeFlush ??= sendEntries()
-      .catch(scheduleRetry)
-      .finally(() => (activeFlush = undefined));
+    activeFlush ??= sendEntries().then(
+      () => {
+        activeFlush = undefined;
+        // A change can be queued between the loop's last check and this callback.
+        if (!isStopped && findChannel(store.getState().entries[0])) void flush();
+      },
+      (error) => {
+        activeFlush = undefined;
+        scheduleRetry(error);
+      },
+    );
     return activeFlush;
   }
 
@@ -116,9 +137,14 @@ export async function openSyncQueue({
     store,
     flush,
     async enqueue(channel, changes) {
+      if (!channels.some(({ name }) => name === channel.name)) {
+        throw new Error(`Channel "${channel.name}" is missing from the queue's channels.`);
+      }
+      if (changes.length === 0) return;
       const addedEntries = changes.map((change) => ({ channelName: channel.name, change }));
+      store.setState({ entries: [...store.getState().entries, ...addedEntries] });
       try {
-        await setEntries([...store.getState().entries, ...addedEntries]);
+        await queueStorage.appendEntries(addedEntries);
       } finally {
         void flush();
       }

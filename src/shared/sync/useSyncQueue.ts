@@ -6,16 +6,12 @@ import { useAccountScope } from "@/shared/account/accountScope";
 import { showToast } from "@/shared/ui/toastStore";
 
 import type { SyncChannel } from "./syncChannel";
+import { selectPendingChanges } from "./syncQueue";
 
-/** The channel's changes that the server has not answered yet, oldest first. */
 export function usePendingChanges<Change>(channel: SyncChannel<Change>): Change[] {
   return useStore(
     useAccountScope().syncQueue.store,
-    useShallow(({ entries }) =>
-      entries
-        .filter((entry) => entry.channelName === channel.name)
-        .map((entry) => entry.change as Change),
-    ),
+    useShallow((state) => selectPendingChanges(state, channel)),
   );
 }
 

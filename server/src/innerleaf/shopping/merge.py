@@ -44,7 +44,9 @@ class ShoppingList:
             edited_at = correct_edit_time(change.updated_at, request.sent_at, received_at)
             if reason := self._apply_once(change, EditStamp(edited_at, request.device_id)):
                 message = REJECTION_MESSAGES[reason]
-                rejected_changes.append(RejectedChange(id=change.id, reason=reason, message=message))
+                rejected_changes.append(
+                    RejectedChange(id=change.id, reason=reason, message=message)
+                )
         return ShoppingSyncResult(
             items=sorted(self._live_items.values(), key=lambda item: (item.created_at, item.id)),
             merged_ids={

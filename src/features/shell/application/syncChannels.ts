@@ -1,5 +1,6 @@
 import { favouritesChannel } from "@/features/recipes/infrastructure/favouritesChannel";
+import { shoppingChannel } from "@/features/shopping/infrastructure/shoppingChannel";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
 
 /** Every kind of offline edit, so that the queue can replay one whose screen is not open. */
-export const SYNC_CHANNELS: SyncChannel<unknown>[] = [favouritesChannel];
+export const SYNC_CHANNELS: SyncChannel<unknown>[] = [favouritesChannel, shoppingChannel];

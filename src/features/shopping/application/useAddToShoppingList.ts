@@ -1,0 +1,46 @@
+import { randomUUID } from "expo-crypto";
+import { useMemo } from "react";
+
+import type { FoodScore } from "@/features/foods/domain/types";
+import { useNewestFoodGuide } from "@/features/reports/application/useNewestFoodGuide";
+import { useAccountScope } from "@/shared/account/accountScope";
+import { useEnqueue } from "@/shared/sync/useSyncQueue";
+
+import { readShoppingList } from "./shoppingQueries";
+import {
+  type Addition,
+  buildAdditionChanges,
+  describeFood,
+  describeIngredients,
+  describeText,
+  type IngredientSource,
+} from "../domain/additions";
+import { shoppingChannel } from "../infrastructure/shoppingChannel";
+
+/** Each function works offline, shows no message and returns the number of rows it concerns. */
+export interface ShoppingAdditions {
+  addTexts(texts: string[]): number;
+  addFood(food: FoodScore): number;
+  /** Leaves out water. Amounts from different sources add up. */
+  addIngredients(sources: IngredientSource[]): number;
+}
+
+export function useAddToShoppingList(): ShoppingAdditions {
+  const scope = useAccountScope();
+  const guide = useNewestFoodGuide().data;
+  const enqueue = useEnqueue(shoppingChannel);
+  return useMemo(() => {
+    function addItems(additions: Addition[]): number {
+      const updatedAt = new Date().toISOString();
+      const items = readShoppingList(scope);
+      const changes = buildAdditionChanges(items, additions, randomUUID, updatedAt);
+      enqueue(changes);
+      return changes.length;
+    }
+    return {
+      addTexts: (texts) => addItems(texts.map((text) => describeText(text, guide))),
+      addFood: (food) => addItems([describeFood(food, guide)]),
+      addIngredients: (sources) => addItems(describeIngredients(sources, guide)),
+    };
+  }, [scope, guide, enqueue]);
+}
