@@ -7,6 +7,7 @@ from enum import StrEnum
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.sample_journal import add_sample_journal
 from dev.sample_reports import build_sample_report
 from innerleaf.account.models import User
 from innerleaf.auth.hashing import hash_secret
@@ -131,6 +132,7 @@ async def create_sample_account(session: AsyncSession, state: SampleState, email
             )
             for report_index in (2, 1, 0):
                 await add_report(session, user, report_index, answers)
+            add_sample_journal(session, user.id)
     return user
 
 

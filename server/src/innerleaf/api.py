@@ -16,8 +16,10 @@ from innerleaf.errors import (
 )
 from innerleaf.favourites.router import router as favourites_router
 from innerleaf.health.router import router as health_router
+from innerleaf.journal.router import router as journal_router
 from innerleaf.kits.router import router as kits_router
 from innerleaf.lab.router import router as lab_router
+from innerleaf.meal_plan.router import router as meal_plan_router
 from innerleaf.media.router import router as media_router
 from innerleaf.questionnaires.router import router as questionnaires_router
 from innerleaf.recipes.admin_router import router as recipes_admin_router
@@ -32,8 +34,10 @@ V1_ROUTERS = [
     auth_router,
     catalog_router,
     favourites_router,
+    journal_router,
     kits_router,
     lab_router,
+    meal_plan_router,
     media_router,
     questionnaires_router,
     recipes_admin_router,

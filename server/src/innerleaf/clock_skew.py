@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from hashlib import blake2b
 from uuid import UUID
+
+from pydantic import BaseModel
 
 # Keeps the result within datetime's range, whatever a device sends.
 MAX_EDIT_AGE = timedelta(days=3650)
@@ -17,6 +20,11 @@ def correct_edit_time(updated_at: datetime, sent_at: datetime, received_at: date
     """
     edit_age = min(max(sent_at - updated_at, timedelta(0)), MAX_EDIT_AGE)
     return received_at - edit_age
+
+
+def compute_fingerprint(change: BaseModel) -> str:
+    """Identify a change by its content and device time, which a replay repeats exactly."""
+    return blake2b(change.model_dump_json().encode(), digest_size=8).hexdigest()
 
 
 @dataclass(frozen=True)
