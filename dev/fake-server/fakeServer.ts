@@ -6,10 +6,12 @@ import { recipeRoutes } from "./routes/recipes";
 import { questionnaireRoutes } from "./routes/questionnaires";
 import { reportRoutes } from "./routes/reports";
 import { shoppingRoutes } from "./routes/shopping";
+import { syncedRecordRoutes } from "./routes/syncedRecords";
 import { createState, type FakeAccount, type FakeState } from "./state";
 
 const ROUTES: Route[] = [
   ...accountRoutes,
+  ...syncedRecordRoutes,
   ...ingredientRoutes,
   ...kitRoutes,
   ...questionnaireRoutes,

@@ -4,6 +4,9 @@ import { INGREDIENTS } from "../testing/foodFixtures";
 
 export interface FakeAccount {
   profile: Schemas["Profile"];
+  checkIns: Schemas["CheckIn"][];
+  plantEntries: Schemas["PlantEntry"][];
+  plannedMeals: Schemas["PlannedMeal"][];
   tokens: string[];
   favourites: Omit<Schemas["FavouriteRecipe"], "recipe">[];
   kits: Schemas["LinkedKit"][];
@@ -54,6 +57,9 @@ export function addAccount(
       createdAt: new Date().toISOString(),
       ...profile,
     },
+    checkIns: [],
+    plantEntries: [],
+    plannedMeals: [],
     tokens: [`token-${id}`],
     favourites: [],
     kits: [],

@@ -35,3 +35,13 @@ export function formatDate(date: Date | string): string {
 export function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
+
+/** "Sunday 10 January" */
+export function formatDayAndDate(date: Date | string): string {
+  return format(toDate(date), "EEEE d MMMM");
+}
+
+/** `dayCount` consecutive ISO dates, starting with `firstDate`. */
+export function listDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addIsoDays(firstDate, index));
+}

@@ -2,9 +2,8 @@
 
 from collections.abc import Iterable
 from datetime import datetime
-from hashlib import blake2b
 
-from innerleaf.clock_skew import EditStamp, correct_edit_time
+from innerleaf.clock_skew import EditStamp, compute_fingerprint, correct_edit_time
 from innerleaf.shopping.item_state import ItemState, get_duplicate_keys, merge_quantities
 from innerleaf.shopping.schemas import (
     MAX_ITEM_COUNT,
@@ -17,11 +16,6 @@ from innerleaf.shopping.schemas import (
     ShoppingSyncRequest,
     ShoppingSyncResult,
 )
-
-
-def compute_fingerprint(change: ShoppingChange) -> str:
-    """Identify a change by its content and device time, which a replay repeats exactly."""
-    return blake2b(change.model_dump_json().encode(), digest_size=8).hexdigest()
 
 
 class ShoppingList:

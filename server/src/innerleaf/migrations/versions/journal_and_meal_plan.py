@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "journal_and_meal_plan"
-down_revision = "recipes"
+down_revision = "shopping_items"
 
 
 def upgrade() -> None:

@@ -1,10 +1,9 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useProfile } from "@/features/account/application/profileQueries";
+import { formatDayAndDate } from "@/shared/format/dates";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
 import { useToday } from "@/shared/useToday";
@@ -22,7 +21,7 @@ export function HomeHeader(): ReactNode {
       />
       <View className="flex-1">
         <Text variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
-          {format(parseISO(today), "EEEE d MMMM")}
+          {formatDayAndDate(today)}
         </Text>
         <Text
           variant="heading"

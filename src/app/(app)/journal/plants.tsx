@@ -1,0 +1,1 @@
+export { PlantPickerScreen as default } from "@/features/journal/ui/screens/PlantPickerScreen";
