@@ -1,10 +1,11 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from innerleaf.account.service import get_user
 from innerleaf.attempt_limits import AttemptLimit, release_attempt, reserve_attempt
 from innerleaf.kits.errors import (
     CollectionDateOutOfRangeError,
@@ -60,29 +61,38 @@ async def lock_own_kit(session: AsyncSession, user_id: UUID, code: str) -> Kit:
     return kit
 
 
-async def link_kit(
-    session: AsyncSession, settings: Settings, user_id: UUID, request: KitLinkRequest
-) -> None:
-    attempt_id = await reserve_attempt(session, settings, LINK_FAILURE_LIMIT, str(user_id))
-    kit = await session.get(Kit, request.code, with_for_update=True)
-    if kit is None or kit.is_retired:
-        raise KitNotFoundError
-    if {kit.user_id, kit.sample_owner_id} - {None, user_id}:
-        raise KitLinkedToAnotherUserError
-    await release_attempt(session, attempt_id)
-    if kit.user_id == user_id:
-        return
+def get_local_date(time_zone: str) -> date:
+    return datetime.now(ZoneInfo(time_zone)).date()
 
-    today = datetime.now(ZoneInfo(request.time_zone)).date()
+
+def validate_collection_date(request: KitLinkRequest) -> None:
+    today = get_local_date(request.time_zone)
     earliest_date = today - MAX_SAMPLE_AGE
     if not earliest_date <= request.collected_on <= today:
         raise CollectionDateOutOfRangeError(
             "collectedOn", f"must be between {earliest_date} and {today}"
         )
-    kit.user_id = user_id
-    kit.linked_at = datetime.now(UTC)
-    kit.collected_on = request.collected_on
-    kit.advance_status(KitStatus.LINKED)
+
+
+async def link_kit(
+    session: AsyncSession, settings: Settings, user_id: UUID, request: KitLinkRequest
+) -> None:
+    # A rejected date counts as a failure too, because that error reveals that the code exists.
+    attempt_id = await reserve_attempt(session, settings, LINK_FAILURE_LIMIT, str(user_id))
+    # The lock keeps the account from being deleted before the kit refers to it.
+    await get_user(session, user_id, for_update=True)
+    kit = await session.get(Kit, request.code, with_for_update=True)
+    if kit is None or kit.is_retired:
+        raise KitNotFoundError
+    if kit.user_id not in {None, user_id} or kit.sample_owner_id not in {None, user_id}:
+        raise KitLinkedToAnotherUserError
+    if kit.user_id is None:
+        validate_collection_date(request)
+        kit.user_id = user_id
+        kit.linked_at = datetime.now(UTC)
+        kit.collected_on = request.collected_on
+        kit.advance_status(KitStatus.LINKED)
+    await release_attempt(session, attempt_id)
 
 
 async def mark_kit_sent(
@@ -93,7 +103,7 @@ async def mark_kit_sent(
         return
     if kit.status != KitStatus.QUESTIONNAIRE_DONE:
         raise QuestionnaireNotSubmittedError
-    today = datetime.now(ZoneInfo(request.time_zone)).date()
+    today = get_local_date(request.time_zone)
     if kit.collected_on is None or not kit.collected_on <= request.sent_on <= today:
         raise SentDateOutOfRangeError("sentOn", f"must be between {kit.collected_on} and {today}")
     kit.sent_on = request.sent_on

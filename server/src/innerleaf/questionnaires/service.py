@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -31,18 +32,38 @@ def serialize_questionnaire(questionnaire: Questionnaire) -> KitQuestionnaire:
     )
 
 
-async def get_questionnaire(session: AsyncSession, user_id: UUID, code: str) -> KitQuestionnaire:
-    await get_linked_kit(session, user_id, code)
-    questionnaire = await session.get(Questionnaire, code)
-    if questionnaire is not None:
-        return serialize_questionnaire(questionnaire)
+async def build_initial_answers(session: AsyncSession, user_id: UUID) -> dict[str, Any]:
+    """Return the last submitted answers, or none for a first kit.
+
+    Diet and allergies come from the profile, because submitting older ones would undo the user's
+    edits in Settings.
+    """
     previous_answers = await session.scalar(
         select(Questionnaire.answers)
         .where(Questionnaire.user_id == user_id, Questionnaire.submitted_at.is_not(None))
         .order_by(Questionnaire.submitted_at.desc())
         .limit(1)
     )
-    return serialize_questionnaire(Questionnaire(kit_code=code, answers=previous_answers or {}))
+    if previous_answers is None:
+        return {}
+    user = await get_user(session, user_id)
+    return {
+        **previous_answers,
+        "dietType": user.diet_type,
+        "allergies": user.allergies,
+        "excludedFoods": user.excluded_foods,
+    }
+
+
+async def get_questionnaire(session: AsyncSession, user_id: UUID, code: str) -> KitQuestionnaire:
+    await get_linked_kit(session, user_id, code)
+    questionnaire = await session.scalar(
+        select(Questionnaire).filter_by(kit_code=code, user_id=user_id)
+    )
+    if questionnaire is None:
+        answers = await build_initial_answers(session, user_id)
+        questionnaire = Questionnaire(kit_code=code, answers=answers)
+    return serialize_questionnaire(questionnaire)
 
 
 async def store_answers(
