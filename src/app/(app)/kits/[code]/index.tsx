@@ -1,0 +1,1 @@
+export { KitDetailScreen as default } from "@/features/kits/ui/screens/KitDetailScreen";

@@ -1,0 +1,1 @@
+export { LinkKitScreen as default } from "@/features/kits/ui/screens/LinkKitScreen";

@@ -1,0 +1,118 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { hasErrorCode, isRetryableError } from "@/shared/api/apiError";
+import { getErrorMessage } from "@/shared/api/errorMessages";
+import { addIsoDays } from "@/shared/format/dates";
+import { useOpenWebsite } from "@/shared/services/useOpenWebsite";
+import { ErrorBanner } from "@/shared/ui/Banner";
+import { Button } from "@/shared/ui/Button";
+import { DateField } from "@/shared/ui/DateField";
+import { FormTextField } from "@/shared/ui/FormTextField";
+import { FormScreen } from "@/shared/ui/Screen";
+import { Text } from "@/shared/ui/Text";
+import { TitleBar } from "@/shared/ui/TitleBar";
+import { playSuccessHaptic } from "@/shared/ui/haptics";
+import { useToday } from "@/shared/useToday";
+
+import { useLinkKit } from "../../application/kitQueries";
+import { type Kit, MAX_SAMPLE_AGE_DAYS } from "../../domain/kit";
+import { KIT_CODE_LENGTH, kitCodeSchema, normalizeKitCode } from "../../domain/kitCode";
+import { KitScanner } from "../components/KitScanner";
+
+const linkFormSchema = z.object({ code: kitCodeSchema, collectedOn: z.string() });
+
+function openLinkedKit({ code, questionnaireSubmitted }: Kit): void {
+  playSuccessHaptic();
+  router.replace(questionnaireSubmitted ? `/kits/${code}` : `/kits/${code}/questionnaire`);
+}
+
+export function LinkKitScreen(): ReactNode {
+  const today = useToday();
+  const openWebsite = useOpenWebsite();
+  const { mutate: linkKit, reset: clearServerError, error, isPending } = useLinkKit();
+  const { control, formState, handleSubmit, setValue, trigger, clearErrors } = useForm({
+    resolver: zodResolver(linkFormSchema),
+    defaultValues: { code: "", collectedOn: today },
+    reValidateMode: "onSubmit",
+  });
+  const { field: dateField } = useController({ control, name: "collectedOn" });
+  const submitForm = handleSubmit((link) => linkKit(link, { onSuccess: openLinkedKit }));
+
+  const isCodeError = hasErrorCode(error, "kit_not_found", "kit_linked_to_another_user");
+  const isDateError = hasErrorCode(error, "collection_date_out_of_range");
+
+  function handleCodeChange(text: string): void {
+    if (error) clearServerError();
+    if (normalizeKitCode(text).length >= KIT_CODE_LENGTH) void trigger("code");
+    else clearErrors("code");
+  }
+
+  return (
+    <FormScreen
+      header={<TitleBar title="Link your kit" />}
+      footer={
+        <>
+          {!isCodeError && !isDateError && (
+            <ErrorBanner error={error} onRetry={isRetryableError(error) ? submitForm : undefined} />
+          )}
+          <Button
+            label="Link kit"
+            onPress={submitForm}
+            isBusy={isPending}
+            isDisabled={formState.errors.code !== undefined}
+          />
+        </>
+      }
+    >
+      <KitScanner
+        onScan={(code) => {
+          setValue("code", code);
+          handleCodeChange(code);
+        }}
+      />
+      <View className="flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-border" />
+        <Text color="textMuted">or type it</Text>
+        <View className="h-px flex-1 bg-border" />
+      </View>
+      <FormTextField
+        control={control}
+        name="code"
+        label="Kit code"
+        hint={`${KIT_CODE_LENGTH} letters and numbers`}
+        error={isCodeError ? getErrorMessage(error) : undefined}
+        onChangeText={handleCodeChange}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="done"
+        className="tracking-[3px]"
+      />
+          <DateField
+            label="When did you collect your sample?"
+            hint={`Within the last ${MAX_SAMPLE_AGE_DAYS} days`}
+            error={isDateError ? getErrorMessage(error) : undefined}
+            value={dateField.value}
+            minimumDate={addIsoDays(today, -MAX_SAMPLE_AGE_DAYS)}
+            maximumDate={today}
+            onChange={(date) => {
+              dateField.onChange(date);
+              if (isDateError) clearServerError();
+            }}
+          />
+      <Button
+        label="Sample older than that? Contact support"
+        variant="link"
+        isCompact
+        className="-ml-1 -mt-3 self-start"
+        onPress={() => openWebsite("support")}
+      />
+    </FormScreen>
+  );
+}

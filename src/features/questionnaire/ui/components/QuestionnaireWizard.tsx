@@ -1,0 +1,160 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard, View } from "react-native";
+
+import { isRetryableError } from "@/shared/api/apiError";
+import { Banner, ErrorBanner } from "@/shared/ui/Banner";
+import { Button } from "@/shared/ui/Button";
+import { IconButton } from "@/shared/ui/IconButton";
+import { FormScreen } from "@/shared/ui/Screen";
+import { playSuccessHaptic } from "@/shared/ui/haptics";
+
+import { AnswerList } from "./AnswerList";
+import { StepHeading } from "./StepHeading";
+import { type DraftStatus, WizardHeader } from "./WizardHeader";
+import {
+  type Questionnaire,
+  type Submission,
+  useSaveDraft,
+} from "../../application/questionnaireQueries";
+import type { DeviceDraftState } from "../../application/useDeviceDraft";
+import { answersSchema, findAnswerErrors, toDraftAnswers } from "../../domain/answers";
+import { toFormValues } from "../../domain/formValues";
+import {
+  findFirstIncompleteIndex,
+  isStepComplete,
+  REVIEW_INDEX,
+  type Step,
+  STEPS,
+} from "../../domain/steps";
+import { STEP_VIEWS } from "../steps/stepViews";
+import { useAndroidBack } from "../useAndroidBack";
+
+interface QuestionnaireWizardProps {
+  questionnaire: Questionnaire;
+  draft: DeviceDraftState;
+  submission: Submission;
+  onClose: () => void;
+}
+
+export function QuestionnaireWizard({
+  questionnaire,
+  draft,
+  submission,
+  onClose,
+}: QuestionnaireWizardProps): ReactNode {
+  const serverDraft = useSaveDraft(questionnaire.kitCode);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isReturningToReview, setIsReturningToReview] = useState(false);
+  const values = { ...toFormValues(questionnaire.answers), ...draft.edits };
+  const answers = toDraftAnswers(values);
+  const step = STEPS[draft.stepIndex];
+  const isPrefilled = questionnaire.updatedAt === null && "age" in questionnaire.answers;
+
+  function openStep(stepIndex: number, { fromReview = false } = {}): void {
+    Keyboard.dismiss();
+    setAreErrorsVisible(false);
+    setIsReturningToReview(fromReview);
+    draft.setStepIndex(stepIndex);
+  }
+
+  function completeStep(currentStep: Step): void {
+    if (!isStepComplete(currentStep, answers)) return setAreErrorsVisible(true);
+    serverDraft.mutate(answers);
+    openStep(isReturningToReview ? REVIEW_INDEX : draft.stepIndex + 1);
+  }
+
+  function submitAnswers(): void {
+    const result = answersSchema.safeParse(values);
+    if (!result.success) {
+      openStep(findFirstIncompleteIndex(answers), { fromReview: true });
+      setAreErrorsVisible(true);
+      return;
+    }
+    submission.mutate(result.data, {
+      onSuccess() {
+        playSuccessHaptic();
+        onClose();
+      },
+    });
+  }
+
+  function getDraftStatus(): DraftStatus {
+    if (draft.hasWriteFailed) return "notSaved";
+    if (serverDraft.isError) return "savedOnDevice";
+    const hasEdits = Object.keys(draft.edits).length > 0;
+    return hasEdits || questionnaire.updatedAt !== null ? "saved" : "empty";
+  }
+
+  const previousIndex = isReturningToReview ? REVIEW_INDEX : draft.stepIndex - 1;
+  const openPreviousStep = previousIndex >= 0 ? () => openStep(previousIndex) : undefined;
+  useAndroidBack(openPreviousStep);
+
+  function renderStep({ id, question, hint, requiredAnswers }: Step): ReactNode {
+    const { illustration, Fields } = STEP_VIEWS[id];
+    const errors = areErrorsVisible ? findAnswerErrors(values, requiredAnswers) : {};
+    return (
+      <>
+        <StepHeading title={question} hint={hint} illustration={illustration} />
+        {isPrefilled && draft.stepIndex === 0 && (
+          <Banner message="We’ve filled in your last answers. Update any that have changed." />
+        )}
+        <Fields values={values} errors={errors} onEdit={draft.editValues} />
+      </>
+    );
+  }
+
+  return (
+    <FormScreen
+      scrollKey={draft.stepIndex}
+      header={
+        <WizardHeader
+          stepIndex={draft.stepIndex}
+          draftStatus={getDraftStatus()}
+          onClose={onClose}
+        />
+      }
+      footer={
+        <>
+          {!step && (
+            <ErrorBanner
+              error={submission.error}
+              onRetry={isRetryableError(submission.error) ? submitAnswers : undefined}
+            />
+          )}
+          <View className="flex-row items-center gap-3">
+            {openPreviousStep && (
+              <IconButton
+                icon="chevron-back"
+                label="Previous step"
+                variant="secondary"
+                isDisabled={submission.isPending}
+                onPress={openPreviousStep}
+              />
+            )}
+            <Button
+              label={step ? "Continue" : "Submit"}
+              className="flex-1"
+              isBusy={submission.isPending}
+              onPress={step ? () => completeStep(step) : submitAnswers}
+            />
+          </View>
+        </>
+      }
+    >
+      {step ? (
+        renderStep(step)
+      ) : (
+        <>
+          <StepHeading
+            title="Check your answers"
+            hint="Tap one to change it. They are locked once you submit."
+          />
+          <AnswerList
+            values={values}
+            onSelectStep={(stepIndex) => openStep(stepIndex, { fromReview: true })}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}
