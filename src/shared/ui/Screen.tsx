@@ -97,14 +97,19 @@ export function ScrollScreen({
   );
 }
 
+interface FormScreenProps extends ScreenProps {
+  /** The content starts at the top again when this changes, as between the steps of a form. */
+  scrollKey?: string | number;
+}
+
 /** A form on a white sheet that rises over the gradient. */
-export function FormScreen({ header, footer, children }: ScreenProps): ReactNode {
+export function FormScreen({ header, footer, scrollKey, children }: FormScreenProps): ReactNode {
   const paddingBottom = useContentBottomPadding(Boolean(footer));
   return (
     <Screen header={header} footer={footer} isHeaderRounded={false}>
       <HeaderGradient />
       <View className="mt-2 flex-1 overflow-hidden rounded-t-sheet bg-surface">
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
           <View className="gap-4 px-6 pt-7" style={{ paddingBottom }}>
             {children}
           </View>
