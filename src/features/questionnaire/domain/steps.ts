@@ -5,7 +5,8 @@ import type { AnswerName } from "./answers";
 type DraftAnswers = Schemas["DraftAnswers"];
 type Questionnaire = Schemas["KitQuestionnaire"];
 
-export type StepId = "about" | "body" | "diet" | "digestion" | "antibiotics" | "sleep" | "allergies";
+export type StepId =
+  "about" | "body" | "diet" | "digestion" | "antibiotics" | "sleep" | "allergies";
 
 export interface Step {
   id: StepId;

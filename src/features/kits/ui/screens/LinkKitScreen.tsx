@@ -94,18 +94,18 @@ export function LinkKitScreen(): ReactNode {
         returnKeyType="done"
         className="tracking-[3px]"
       />
-          <DateField
-            label="When did you collect your sample?"
-            hint={`Within the last ${MAX_SAMPLE_AGE_DAYS} days`}
-            error={isDateError ? getErrorMessage(error) : undefined}
-            value={dateField.value}
-            minimumDate={addIsoDays(today, -MAX_SAMPLE_AGE_DAYS)}
-            maximumDate={today}
-            onChange={(date) => {
-              dateField.onChange(date);
-              if (isDateError) clearServerError();
-            }}
-          />
+      <DateField
+        label="When did you collect your sample?"
+        hint={`Within the last ${MAX_SAMPLE_AGE_DAYS} days`}
+        error={isDateError ? getErrorMessage(error) : undefined}
+        value={dateField.value}
+        minimumDate={addIsoDays(today, -MAX_SAMPLE_AGE_DAYS)}
+        maximumDate={today}
+        onChange={(date) => {
+          dateField.onChange(date);
+          if (isDateError) clearServerError();
+        }}
+      />
       <Button
         label="Sample older than that? Contact support"
         variant="link"

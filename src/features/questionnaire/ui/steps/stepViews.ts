@@ -1,9 +1,9 @@
-import peanutsIllustration from "@lobehub/fluent-emoji-3d/assets/1f95c.webp";
+import moonIllustration from "@lobehub/fluent-emoji-3d/assets/1f319.webp";
 import waveIllustration from "@lobehub/fluent-emoji-3d/assets/1f44b.webp";
 import pillIllustration from "@lobehub/fluent-emoji-3d/assets/1f48a.webp";
 import rulerIllustration from "@lobehub/fluent-emoji-3d/assets/1f4cf.webp";
-import moonIllustration from "@lobehub/fluent-emoji-3d/assets/1f319.webp";
 import saladIllustration from "@lobehub/fluent-emoji-3d/assets/1f957.webp";
+import peanutsIllustration from "@lobehub/fluent-emoji-3d/assets/1f95c.webp";
 import stethoscopeIllustration from "@lobehub/fluent-emoji-3d/assets/1fa7a.webp";
 import type { ComponentType } from "react";
 
