@@ -1,9 +1,8 @@
-import { createFoodMatcher } from "./foodMatcher";
-import { ALLERGEN_LABELS } from "./labels";
-import { PhraseIndex, selectLongestMatches } from "./phraseIndex";
-import { isPreparationWord } from "./preparationWords";
+import { createFoodAssessor, hasAllergies } from "./foodAssessor";
+import { type ParsedText, parseIngredientText } from "./ingredientParser";
+import { IngredientReference } from "./ingredientReference";
+import { LabFoods } from "./labFoods";
 import type { DietaryRestrictions, FoodAssessment, FoodScore, Ingredient } from "./types";
-import { splitWords, toPhraseKey } from "./words";
 
 /** One user's food scores, allergies and diet, applied to the ingredient reference. */
 export interface FoodGuide {
@@ -24,63 +23,46 @@ export interface FoodGuide {
   findFood(name: string): FoodScore | undefined;
 }
 
+function memoize<Key>(assess: (key: Key) => FoodAssessment): (key: Key) => FoodAssessment {
+  const assessments = new Map<Key, FoodAssessment>();
+  return (key) => {
+    let assessment = assessments.get(key);
+    if (!assessment) {
+      assessment = assess(key);
+      assessments.set(key, assessment);
+    }
+    return assessment;
+  };
+}
+
 /** `foodScores` is null for a user without a report. */
 export function createFoodGuide(
   foodScores: FoodScore[] | null,
   ingredients: Ingredient[],
   restrictions: DietaryRestrictions,
 ): FoodGuide {
-  const matchFoods = createFoodMatcher(foodScores ?? [], ingredients);
-  const index = new PhraseIndex<Ingredient>();
-  for (const entry of ingredients) {
-    for (const name of [entry.name, ...entry.aliases]) index.set(name, entry);
+  const reference = new IngredientReference(ingredients);
+  const labFoods = new LabFoods(foodScores ?? [], reference);
+  const assess = createFoodAssessor(restrictions, reference);
+
+  /** A lab food can have an allergen that only one of its aliases shows. */
+  function parseKnownAliases(food: FoodScore): ParsedText[] {
+    return food.aliases
+      .filter((alias) => reference.findIngredient(alias))
+      .map((alias) => parseIngredientText(alias, reference));
   }
-  const { allergies, excludedFoods, dietType } = restrictions;
-  const hasAllergies = allergies.length + excludedFoods.length > 0;
-  const findIngredient = (name: string): Ingredient | undefined => index.get(splitWords(name));
-  const isMadeFrom = (entry: Ingredient | undefined, name: string): boolean =>
-    entry !== undefined &&
-    (entry === findIngredient(name) ||
-      entry.baseFoods.some((base) => isMadeFrom(findIngredient(base), name)));
-  const assessments = new Map<string, FoodAssessment>();
 
   function assessText(text: string): FoodAssessment {
-    const cached = assessments.get(text);
-    if (cached) return cached;
-    const words = splitWords(text);
-    const matches = selectLongestMatches(index.findAll(words));
-    const entries = [...new Set(matches.map(({ value }) => value))];
-    const foods = matchFoods(text);
-    const worstFood = [...foods].sort((first, second) => first.score - second.score)[0] ?? null;
-    const allergens = [...new Set(entries.flatMap((entry) => entry.allergens))];
-    const allergyConflicts = [
-      ...allergies
-        .filter((allergen) => allergens.includes(allergen))
-        .map((allergen) => ALLERGEN_LABELS[allergen]),
-      ...excludedFoods.filter((name) => entries.some((entry) => isMadeFrom(entry, name))),
-    ].map((name) => name.toLowerCase());
-    const isOutsideDiet = entries.some(({ diets }) => dietType && !diets.includes(dietType));
-    const isUnrecognized = words.some(
-      (word, wordIndex) =>
-        !isPreparationWord(word) &&
-        !matches.some(({ start, end }) => start <= wordIndex && wordIndex < end),
-    );
-    const isUnchecked = isUnrecognized && hasAllergies;
-    const assessment = {
-      ingredients: entries,
-      foods,
-      worstFood,
-      allergens,
-      allergyConflicts,
-      isOutsideDiet,
-      isUnrecognized,
-      isUnchecked,
-      isSuitable:
-        worstFood?.group !== "avoid" && !allergyConflicts.length && !isOutsideDiet && !isUnchecked,
-      plantSpecies: entries.flatMap(({ plantSpecies }) => plantSpecies ?? []),
-    };
-    assessments.set(text, assessment);
-    return assessment;
+    const parsedText = parseIngredientText(text, reference);
+    const labPhrases = labFoods.findLabPhrases(parsedText);
+    const otherNames = labPhrases
+      .flatMap(({ value }) => value)
+      .flatMap((food) => [parseIngredientText(food.name, reference), ...parseKnownAliases(food)]);
+    return assess(parsedText, otherNames, labFoods.matchFoods(parsedText, labPhrases));
+  }
+
+  function assessFood(food: FoodScore): FoodAssessment {
+    return assess(parseIngredientText(food.name, reference), parseKnownAliases(food), [food]);
   }
 
   return {
@@ -88,16 +70,10 @@ export function createFoodGuide(
     foodScores: foodScores ?? [],
     ingredients,
     restrictions,
-    hasAllergies,
-    assessText,
-    assessFood: (food) => assessText(food.name),
-    findIngredient,
-    findFood: (name) =>
-      matchFoods(name).find(
-        (food) =>
-          toPhraseKey(food.name) === toPhraseKey(name) ||
-          (findIngredient(name) !== undefined &&
-            findIngredient(name) === findIngredient(food.name)),
-      ),
+    hasAllergies: hasAllergies(restrictions),
+    assessText: memoize(assessText),
+    assessFood: memoize(assessFood),
+    findIngredient: (name) => reference.findIngredient(name),
+    findFood: (name) => labFoods.findFood(name),
   };
 }

@@ -28,7 +28,7 @@ export interface FoodAssessment {
   /** The user's allergens and excluded foods that it holds, in lower case: ["tree nuts", "kiwi"]. */
   allergyConflicts: string[];
   isOutsideDiet: boolean;
-  /** The text has a word that is neither part of a known phrase nor a preparation word. */
+  /** The text names no entry, or has a word that is neither in one nor a preparation word. */
   isUnrecognized: boolean;
   /** It is unrecognized and the user has allergies or excluded foods. */
   isUnchecked: boolean;

@@ -1,8 +1,9 @@
 /** Stands for punctuation that ends a phrase, so that "almonds, milk" is not almond milk. */
 export const SEPARATOR = ",";
 
-const PLAIN_TEXT = /^[a-z]+( [a-z]+)*$/;
-const COMBINING_MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’`]/g;
+const PLAIN_TEXT = /^[a-z]+(?: [a-z]+)*$/;
+// Combining accents, soft hyphens, zero-width spaces and apostrophes do not end a word.
+const IGNORED_CHARACTERS = /[\u0300-\u036f\u00ad\u200b'’`]/g;
 const UNDECOMPOSED_LETTERS: Record<string, string> = {
   æ: "ae",
   œ: "oe",
@@ -17,27 +18,27 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = {
 // Letters of every script, and emoji, are words, so that text in them counts as unrecognized.
 const TOKEN = /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u2c00-\ufdff]+|\d+|[,;:()[\]/&+\n]/g;
 const SEPARATORS = /^[,;:()[\]/&+\n]$/;
-// The singular of "greens" and "bitters" is another word.
 const IRREGULAR_STEMS = new Map([
   ["leaves", "leaf"],
   ["halves", "half"],
   ["loaves", "loaf"],
-  ["greens", "greens"],
-  ["bitters", "bitters"],
 ]);
+// These name another thing than their singulars do: "a sprinkle of salt" holds no sprinkles.
+const DISTINCT_PLURALS = new Set(["bitters", "crisps", "fries", "greens", "peppers", "sprinkles"]);
 
 /** Returns lower-case text without accents or apostrophes. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(COMBINING_MARKS_AND_APOSTROPHES, "")
+    .replace(IGNORED_CHARACTERS, "")
     .replace(/[æœøłđðþıß]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter);
 }
 
 /** Gives a singular and its plural the same form: "berry" and "berries" are both "berri". */
 function computeStem(token: string): string {
   if (SEPARATORS.test(token)) return SEPARATOR;
+  if (DISTINCT_PLURALS.has(token)) return token;
   return (
     IRREGULAR_STEMS.get(token) ??
     token
@@ -60,11 +61,20 @@ function getStem(token: string): string {
 
 /** Splits text into stems and separators. Case, accents, plurals and other punctuation are lost. */
 export function splitWords(text: string): string[] {
-  const tokens = PLAIN_TEXT.test(text) ? text.split(" ") : (foldText(text).match(TOKEN) ?? []);
+  const lowerCaseText = text.toLowerCase();
+  // Most names are plain, and split is several times faster than the general path on Hermes.
+  const tokens = PLAIN_TEXT.test(lowerCaseText)
+    ? lowerCaseText.split(" ")
+    : (foldText(text).match(TOKEN) ?? []);
   return tokens.map(getStem);
+}
+
+/** After another word, "peppers" is an ordinary plural: "red peppers" is "red pepper". */
+export function joinWords(words: string[]): string {
+  return words.join(" ").replace(" peppers", " pepper");
 }
 
 /** Equal for two spellings of one name, such as "Jalapeños" and "jalapeno". */
 export function toPhraseKey(text: string): string {
-  return splitWords(text).join(" ");
+  return joinWords(splitWords(text));
 }

@@ -1,0 +1,26 @@
+import { ALLERGEN_PHRASES } from "./allergenNames";
+import type { Mention, ParsedText } from "./ingredientParser";
+import { isOverlapping } from "./phraseIndex";
+import type { Allergen } from "./types";
+
+function listMentionAllergens({ ingredient, claims }: Mention): Allergen[] {
+  if (claims.length === 0) return ingredient.allergens;
+  const absentAllergens = claims.flatMap((claim) => claim.absentAllergens);
+  return ingredient.allergens.filter((allergen) => !absentAllergens.includes(allergen));
+}
+
+/** The allergens of the entries that a text names, and those that its other words name. */
+export function listAllergens({
+  words,
+  mentions,
+  ignoredSpans,
+  isUnrecognized,
+}: ParsedText): Allergen[] {
+  const allergens = mentions.flatMap(listMentionAllergens);
+  if (!isUnrecognized) return allergens;
+  const knownSpans = [...mentions, ...ignoredSpans];
+  const namedAllergens = ALLERGEN_PHRASES.findAll(words)
+    .filter((match) => !knownSpans.some((span) => isOverlapping(span, match)))
+    .flatMap(({ value }) => value);
+  return [...allergens, ...namedAllergens];
+}

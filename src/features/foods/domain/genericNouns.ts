@@ -1,0 +1,42 @@
+import type { IngredientReference } from "./ingredientReference";
+import { getLength, type PhraseMatch } from "./phraseIndex";
+import type { Ingredient } from "./types";
+
+type IngredientMatch = PhraseMatch<Ingredient>;
+
+const CUT_WORDS = new Set(["steak", "meat"]);
+const PEPPER_WORDS = new Set(["pepper", "peppers"]);
+
+function isGenericNoun(
+  words: string[],
+  match: IngredientMatch,
+  previous: Ingredient,
+  reference: IngredientReference,
+): boolean {
+  const components = reference.listComponents(previous);
+  const word = getLength(match) === 1 ? (words[match.start] ?? "") : "";
+  if (CUT_WORDS.has(word)) return ["Meat", "Fish and seafood"].includes(previous.category);
+  if (PEPPER_WORDS.has(word)) return components.some(({ name }) => name === "chilli");
+  return (
+    components.includes(match.value) &&
+    match.value.allergens.every((allergen) => previous.allergens.includes(allergen))
+  );
+}
+
+/** Reads "salmon steak", "habanero pepper" and "Roquefort cheese" as one food each. */
+export function mergeGenericNouns(
+  words: string[],
+  matches: IngredientMatch[],
+  reference: IngredientReference,
+): IngredientMatch[] {
+  const merged: IngredientMatch[] = [];
+  for (const match of matches) {
+    const previous = merged[merged.length - 1];
+    if (previous?.end === match.start && isGenericNoun(words, match, previous.value, reference)) {
+      merged[merged.length - 1] = { ...previous, end: match.end };
+    } else {
+      merged.push(match);
+    }
+  }
+  return merged;
+}

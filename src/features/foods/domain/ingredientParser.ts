@@ -1,0 +1,112 @@
+import { CLAIM_PHRASES, contradictsClaims, type DietaryClaim } from "./dietaryClaims";
+import { mergeGenericNouns } from "./genericNouns";
+import type { IngredientReference } from "./ingredientReference";
+import { isOverlapping, type PhraseMatch, selectLongestSpans, type Span } from "./phraseIndex";
+import { isPreparationWord } from "./preparationWords";
+import { expandSharedHeads } from "./sharedHeads";
+import type { Ingredient } from "./types";
+import { SEPARATOR, splitWords } from "./words";
+
+/** One reference entry that a text names. */
+export interface Mention extends Span {
+  ingredient: Ingredient;
+  /** Not empty if the text names a substitute for the entry, such as "vegan cheese". */
+  claims: DietaryClaim[];
+}
+
+export interface ParsedText {
+  words: string[];
+  mentions: Mention[];
+  /** Words that name a food without being an ingredient, such as "peanut-free". */
+  ignoredSpans: Span[];
+  isUnrecognized: boolean;
+}
+
+const FREE_CONTINUATIONS = new Set(splitWords("range run running roaming flowing of from"));
+const COMPARISON_WORDS = new Set(splitWords("size sized shaped"));
+const CONJUNCTIONS = new Set([SEPARATOR, ...splitWords("and or with plus")]);
+
+/** False for "eggs free range" and "fish free of bones". */
+export function isAbsenceWord(words: string[], index: number): boolean {
+  return words[index] === "free" && !FREE_CONTINUATIONS.has(words[index + 1] ?? "");
+}
+
+function hasConjunction(words: string[], start: number, end: number): boolean {
+  return words.slice(start, end).some((word) => CONJUNCTIONS.has(word));
+}
+
+/** In "3 cloves garlic" and "garlic, 3 cloves" the clove is a unit, not the spice. */
+function isGarlicUnit(words: string[], { start, end }: Span): boolean {
+  const garlicIndex = words.indexOf("garlic");
+  if (words[end - 1] !== "clove" || garlicIndex < 0) return false;
+  if (garlicIndex >= end) return !hasConjunction(words, end, garlicIndex);
+  // "garlic and cloves" and "garlic, ground cloves" name the spice.
+  return garlicIndex < start && end - start === 1 && !CONJUNCTIONS.has(words[start - 1] ?? "");
+}
+
+/** The span in which `match` names no ingredient: "sugar-free", "walnut-sized", a garlic clove. */
+function findIgnoredSpan(words: string[], match: Span): Span | undefined {
+  if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(words[match.end] ?? "")) {
+    return { start: match.start, end: match.end + 1 };
+  }
+  return isGarlicUnit(words, match) ? match : undefined;
+}
+
+/** The claims that are not part of a known phrase, as that in "gluten-free pasta" is. */
+function findClaims(words: string[], matches: Span[]): PhraseMatch<DietaryClaim>[] {
+  return selectLongestSpans(CLAIM_PHRASES.findAll(words)).filter(
+    (claim) =>
+      (words[claim.end - 1] !== "free" || isAbsenceWord(words, claim.end - 1)) &&
+      !matches.some(({ start, end }) => start <= claim.start && claim.end <= end),
+  );
+}
+
+/** A claim applies to the next food only, and not across a conjunction: "vegan or real butter". */
+function buildMentions(
+  words: string[],
+  matches: PhraseMatch<Ingredient>[],
+  claimMatches: PhraseMatch<DietaryClaim>[],
+): Mention[] {
+  return matches.map(({ value: ingredient, start, end }, index) => {
+    const previousEnd = matches[index - 1]?.end ?? 0;
+    const claims = claimMatches
+      .filter((claim) => previousEnd <= claim.start && claim.end <= start)
+      .filter((claim) => !hasConjunction(words, claim.end, start))
+      .map(({ value }) => value);
+    return { ingredient, start, end, claims: contradictsClaims(ingredient, claims) ? claims : [] };
+  });
+}
+
+function isIndexInSpans(index: number, spans: Span[]): boolean {
+  return spans.some(({ start, end }) => start <= index && index < end);
+}
+
+function parseFreeText(words: string[], reference: IngredientReference): ParsedText {
+  const matches = selectLongestSpans(reference.phrases.findAll(words));
+  const claims = findClaims(words, matches);
+  const ignoredSpans = [
+    ...claims,
+    ...matches.flatMap((match) => findIgnoredSpan(words, match) ?? []),
+  ];
+  const foodMatches = matches.filter(
+    (match) => !ignoredSpans.some((span) => isOverlapping(span, match)),
+  );
+  const singleFoods = mergeGenericNouns(words, foodMatches, reference);
+  const mentions = buildMentions(words, expandSharedHeads(words, singleFoods, reference), claims);
+  const knownSpans = [...mentions, ...ignoredSpans];
+  // Preparation words alone can name a food too: "2 whites", "jumbo shells".
+  const isUnrecognized =
+    mentions.length === 0 ||
+    mentions.some((mention) => mention.claims.length > 0) ||
+    words.some((word, index) => !isPreparationWord(word) && !isIndexInSpans(index, knownSpans));
+  return { words, mentions, ignoredSpans, isUnrecognized };
+}
+
+/** Finds the reference entries that an ingredient name or a line of free text names. */
+export function parseIngredientText(text: string, reference: IngredientReference): ParsedText {
+  const words = splitWords(text);
+  const ingredient = reference.phrases.get(words);
+  if (!ingredient) return parseFreeText(words, reference);
+  const mentions = [{ ingredient, start: 0, end: words.length, claims: [] }];
+  return { words, mentions, ignoredSpans: [], isUnrecognized: false };
+}

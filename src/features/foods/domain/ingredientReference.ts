@@ -1,0 +1,34 @@
+import { PhraseIndex } from "./phraseIndex";
+import type { Ingredient } from "./types";
+import { splitWords } from "./words";
+
+/** The ingredient reference, indexed by name and alias. */
+export class IngredientReference {
+  readonly phrases = new PhraseIndex<Ingredient>();
+  private readonly ingredientsByName = new Map<string, Ingredient>();
+
+  constructor(ingredients: Ingredient[]) {
+    for (const ingredient of ingredients) {
+      this.ingredientsByName.set(ingredient.name, ingredient);
+      this.phrases.set(splitWords(ingredient.name), ingredient);
+      for (const alias of ingredient.aliases) this.phrases.set(splitWords(alias), ingredient);
+    }
+  }
+
+  /** The entry whose name or alias is the whole of `name`. */
+  findIngredient(name: string): Ingredient | undefined {
+    return this.ingredientsByName.get(name) ?? this.phrases.get(splitWords(name));
+  }
+
+  listBaseFoods(ingredient: Ingredient): Ingredient[] {
+    return ingredient.baseFoods.flatMap((name) => this.ingredientsByName.get(name) ?? []);
+  }
+
+  /** The entry itself and its base foods at every depth: spaghetti, pasta, wheat. */
+  listComponents(ingredient: Ingredient): Ingredient[] {
+    return [
+      ingredient,
+      ...this.listBaseFoods(ingredient).flatMap((base) => this.listComponents(base)),
+    ];
+  }
+}
