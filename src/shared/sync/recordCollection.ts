@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { ApiClient } from "@/shared/api/client";
 
+import { cacheSyncResult } from "./cacheSyncResult";
 import type { SyncChannel } from "./syncChannel";
 
 const MAX_BATCH_SIZE = 500;
@@ -31,18 +32,14 @@ export type RecordCollection<Item> = RecordCollectionOptions<Item> &
 export function defineRecordCollection<Item>(
   options: RecordCollectionOptions<Item>,
 ): RecordCollection<Item> {
-  const { queryKey } = options;
   return {
     ...options,
     changeSchema: options.recordSchema.and(changeFieldsSchema),
     maxBatchSize: MAX_BATCH_SIZE,
-    async sendChanges(changes, { api, queryClient, deviceId }) {
-      const sentAt = new Date().toISOString();
-      const records = await options.postChanges(api, { sentAt, deviceId, changes });
-      // A fetch that started before the changes were stored would overwrite them.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, records);
-    },
+    sendChanges: (changes, { api, queryClient, deviceId }) =>
+      cacheSyncResult(queryClient, options.queryKey, () =>
+        options.postChanges(api, { sentAt: new Date().toISOString(), deviceId, changes }),
+      ),
   };
 }
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { readData } from "@/shared/api/client";
 import type { Schemas } from "@/shared/api/types";
 import { formatCount } from "@/shared/format/text";
+import { cacheSyncResult } from "@/shared/sync/cacheSyncResult";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
 import { showToast } from "@/shared/ui/toastStore";
 
@@ -38,25 +39,15 @@ export const shoppingChannel: SyncChannel<ShoppingChange> = {
   name: "shopping-items",
   changeSchema,
   maxBatchSize: 500,
-  async sendChanges(changes, { api, queryClient, deviceId }) {
-    const filters = { queryKey: SHOPPING_ITEMS_KEY };
-    const getUpdateCount = (): number =>
-      queryClient.getQueryState(SHOPPING_ITEMS_KEY)?.dataUpdateCount ?? 0;
-    const initialUpdateCount = getUpdateCount();
-    const body = { sentAt: new Date().toISOString(), deviceId, changes };
-    const { items, rejectedChanges } = await readData(
-      api.POST("/v1/shopping-items/sync", { body }),
-    );
-
-    // A GET that overlapped this request can be older or newer than its result, so that GET is
-    // discarded and repeated.
-    const hasOverlappingRead =
-      queryClient.isFetching(filters) > 0 || getUpdateCount() !== initialUpdateCount;
-    await queryClient.cancelQueries(filters);
-    queryClient.setQueryData(SHOPPING_ITEMS_KEY, items);
-    if (hasOverlappingRead) void queryClient.invalidateQueries(filters);
-    if (rejectedChanges.length > 0) {
-      showToast({ message: describeRejections(rejectedChanges, changes) });
-    }
-  },
+  sendChanges: (changes, { api, queryClient, deviceId }) =>
+    cacheSyncResult(queryClient, SHOPPING_ITEMS_KEY, async () => {
+      const body = { sentAt: new Date().toISOString(), deviceId, changes };
+      const { items, rejectedChanges } = await readData(
+        api.POST("/v1/shopping-items/sync", { body }),
+      );
+      if (rejectedChanges.length > 0) {
+        showToast({ message: describeRejections(rejectedChanges, changes) });
+      }
+      return items;
+    }),
 };
