@@ -19,7 +19,7 @@ import { shoppingChannel } from "../infrastructure/shoppingChannel";
 
 /** Each function works offline, shows no message and returns the number of rows it concerns. */
 export interface ShoppingAdditions {
-  addTexts(texts: string[]): number;
+  addText(text: string): number;
   addFood(food: FoodScore): number;
   /** Leaves out water. Amounts from different sources add up. */
   addIngredients(sources: IngredientSource[]): number;
@@ -38,7 +38,7 @@ export function useAddToShoppingList(): ShoppingAdditions {
       return changes.length;
     }
     return {
-      addTexts: (texts) => addItems(texts.map((text) => describeText(text, guide))),
+      addText: (text) => addItems([describeText(text, guide)]),
       addFood: (food) => addItems([describeFood(food, guide)]),
       addIngredients: (sources) => addItems(describeIngredients(sources, guide)),
     };

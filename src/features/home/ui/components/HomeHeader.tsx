@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useProfile } from "@/features/account/application/profileQueries";
 import { formatDayAndDate } from "@/shared/format/dates";
+import { ShoppingListButton } from "@/features/shopping/ui/components/ShoppingListButton";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
 import { useToday } from "@/shared/useToday";
@@ -33,12 +34,7 @@ export function HomeHeader(): ReactNode {
           {displayName ? `Hello, ${displayName}` : "Hello"}
         </Text>
       </View>
-      <IconButton
-        icon="bag-handle-outline"
-        label="Shopping list"
-        variant="header"
-        onPress={() => router.push("/shopping")}
-      />
+      <ShoppingListButton />
     </View>
   );
 }

@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 import { useSession } from "@/features/auth/application/sessionStore";
 import { AccountScopeContext } from "@/shared/account/accountScope";
 
+import { OfflinePrefetch } from "../components/OfflinePrefetch";
+
 export function AccountLayout(): ReactNode {
   const scope = useSession((state) => state.scope);
   if (!scope) return null;
@@ -12,6 +14,7 @@ export function AccountLayout(): ReactNode {
     <AccountScopeContext key={scope.userId} value={scope}>
       <QueryClientProvider client={scope.queryClient}>
         <Stack screenOptions={{ headerShown: false }} />
+        <OfflinePrefetch />
       </QueryClientProvider>
     </AccountScopeContext>
   );
