@@ -1,4 +1,10 @@
+import { createFoodGuide } from "@/features/foods/domain/foodGuide";
+import type { DietaryRestrictions, FoodScore } from "@/features/foods/domain/types";
+import { rankCatalog } from "@/features/recipes/domain/rankedCatalog";
 import type { RecipeDetail, RecipeIngredient } from "@/features/recipes/domain/recipe";
+
+import { buildFoodScores, INGREDIENTS } from "./foodFixtures";
+import { buildRecipeIndex } from "../fake-server/routes/recipes";
 
 export function buildRecipeIngredient(
   name: string,
@@ -28,4 +34,27 @@ export function buildRecipe(
     credit: null,
     ...overrides,
   };
+}
+
+interface GuideOptions extends Partial<DietaryRestrictions> {
+  /** Null for a user without a report. */
+  foodScores?: FoodScore[] | null;
+  ingredients?: typeof INGREDIENTS;
+}
+
+export function buildGuide({
+  foodScores = buildFoodScores(),
+  ingredients = INGREDIENTS,
+  ...restrictions
+}: GuideOptions = {}) {
+  const noRestrictions = { allergies: [], excludedFoods: [], dietType: null };
+  return createFoodGuide(foodScores, ingredients, { ...noRestrictions, ...restrictions });
+}
+
+export function buildCatalog(
+  recipes: RecipeDetail[],
+  guide = buildGuide(),
+  archivedRecipes: RecipeDetail[] = [],
+) {
+  return rankCatalog(buildRecipeIndex(recipes, archivedRecipes), guide);
 }

@@ -3,6 +3,7 @@ import { test } from "@playwright/test";
 import type { ApiClient } from "@/shared/api/client";
 import { FakeServer } from "@dev/fake-server/fakeServer";
 import { addAccount } from "@dev/fake-server/state";
+import { buildRecipe } from "@dev/testing/recipeFixtures";
 
 import { createAccount, createClient } from "./accounts";
 
@@ -19,6 +20,7 @@ function createRealBackend(): Backend {
 
 function createFakeBackend(): Backend {
   const server = new FakeServer();
+  server.state.recipes = [buildRecipe(1, "Dal", ["lentils"]), buildRecipe(2, "Pilaf", ["rice"])];
   return {
     signUp: async () => createClient(addAccount(server.state).tokens[0], server.fetch),
   };

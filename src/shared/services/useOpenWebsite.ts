@@ -5,10 +5,11 @@ import { showToast } from "@/shared/ui/toastStore";
 import type { WebsitePage } from "./config";
 import { useServices } from "./services";
 
+export function openLink(url: string): void {
+  openURL(url).catch(() => showToast({ message: `Open ${url} in your browser.` }));
+}
+
 export function useOpenWebsite(): (page: WebsitePage) => void {
   const { config } = useServices();
-  return (page) => {
-    const url = `${config.websiteUrl}/${page}`;
-    openURL(url).catch(() => showToast({ message: `Open ${url} in your browser.` }));
-  };
+  return (page) => openLink(`${config.websiteUrl}/${page}`);
 }

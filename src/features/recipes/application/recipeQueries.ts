@@ -10,8 +10,8 @@ import { type ApiClient, readData } from "@/shared/api/client";
 import type { Loadable } from "@/shared/api/loadable";
 import { UNSTORED_RESOURCE } from "@/shared/api/queryClient";
 
-import type { RecipeDetail, RecipeIndex } from "../domain/recipe";
 import { useSyncedFavourites } from "./favouriteQueries";
+import type { RecipeDetail, RecipeIndex } from "../domain/recipe";
 
 const INDEX_STALE_TIME_MS = 60 * 60_000;
 const SEARCH_CACHE_TIME_MS = 60_000;

@@ -2,9 +2,9 @@ import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import { useNewestFoodGuide } from "@/features/reports/application/useNewestFoodGuide";
 import { combineLoadables, type Loadable } from "@/shared/api/loadable";
 
+import { useRecipeIndex } from "./recipeQueries";
 import { rankCatalog, type RankedCatalog } from "../domain/rankedCatalog";
 import type { RecipeIndex } from "../domain/recipe";
-import { useRecipeIndex } from "./recipeQueries";
 
 // Keyed by the cached response, so an entry is released with the account's query cache.
 const catalogsByIndex = new WeakMap<RecipeIndex, RankedCatalog>();

@@ -25,3 +25,11 @@ export function formatDuration(totalMinutes: number): string {
 export function formatCuisineAndDuration({ cuisine, totalMinutes }: RecipeSummary): string {
   return [cuisine[0], totalMinutes && formatDuration(totalMinutes)].filter(Boolean).join(" · ");
 }
+
+/** "CC BY-SA 4.0" for a Creative Commons URL. Any other URL loses its scheme; a name is kept. */
+export function formatLicence(licence: string): string {
+  const [, terms, version] =
+    /creativecommons\.org\/licenses\/([a-z-]+)\/([\d.]+)/.exec(licence) ?? [];
+  if (terms) return `CC ${terms.toUpperCase()} ${version}`;
+  return licence.replace(/^https?:\/\/|\/$/g, "");
+}

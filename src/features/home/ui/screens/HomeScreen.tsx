@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { useKits } from "@/features/kits/application/kitQueries";
+import { DailySuggestions } from "@/features/recipes/ui/components/DailySuggestions";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { ScrollScreen } from "@/shared/ui/Screen";
 
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
     >
       <ConnectionBanner />
       {kits.data?.length === 0 && <HowItWorks />}
+      <DailySuggestions />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import type { DietType } from "@/features/foods/domain/types";
+import { Card } from "@/shared/ui/Card";
+import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
+
+import { RecipeCard } from "./RecipeCard";
+import type { RankedRecipe } from "../../domain/rankedCatalog";
+
+const MIN_TWO_COLUMN_WIDTH = 270;
+
+/** Large text needs the whole width. */
+export function useColumnCount(): 1 | 2 {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+}
+
+interface RecipeGridProps {
+  recipes: RankedRecipe[];
+  dietType: DietType | null;
+}
+
+/** For a few recipes inside a scrolling screen. */
+export function RecipeGrid({ recipes, dietType }: RecipeGridProps): ReactNode {
+  const widthClass = useColumnCount() === 2 ? "w-1/2" : "w-full";
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {recipes.map((rankedRecipe) => (
+        <View key={rankedRecipe.recipe.id} className={`p-1.5 ${widthClass}`}>
+          <RecipeCard rankedRecipe={rankedRecipe} dietType={dietType} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function RecipeGridSkeleton({ count }: { count: number }): ReactNode {
+  return (
+    <Skeleton className="-m-1.5 flex-row flex-wrap">
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} className="w-1/2 p-1.5">
+          <Card hasPadding={false}>
+            <SkeletonBlock className="aspect-[4/3] rounded-t-card" />
+            <View className="gap-2.5 p-3 pb-5">
+              <SkeletonBlock className="h-3.5 rounded-full" />
+              <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+            </View>
+          </Card>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

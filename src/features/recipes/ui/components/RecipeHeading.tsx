@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { formatFoodScore, getScoreGroup } from "@/features/foods/domain/labels";
+import { FOOD_GROUP_STYLES } from "@/features/foods/ui/components/FoodScoreBadge";
+import { capitalize, formatCount } from "@/shared/format/text";
+import { Ring } from "@/shared/ui/Ring";
+import { Text } from "@/shared/ui/Text";
+
+import type { RecipeDetail } from "../../domain/recipe";
+import type { RecipeAssessment } from "../../domain/recipeAssessment";
+import { formatCuisineAndDuration } from "../../domain/recipeText";
+
+const MAX_SCORE = 10;
+
+interface RecipeHeadingProps {
+  recipe: RecipeDetail;
+  assessment: RecipeAssessment;
+  hasReport: boolean;
+}
+
+function formatCoverage({ ingredientAssessments }: RecipeAssessment): string {
+  const scoredCount = ingredientAssessments.filter(({ foods }) => foods.length > 0).length;
+  if (scoredCount === 0) return "No score: your report has none of these ingredients";
+  return `Score covers ${scoredCount} of ${formatCount(ingredientAssessments.length, "ingredient")}`;
+}
+
+export function RecipeHeading({ recipe, assessment, hasReport }: RecipeHeadingProps): ReactNode {
+  const { score } = assessment;
+  const facts = [formatCuisineAndDuration(recipe), recipe.servings && `serves ${recipe.servings}`]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1 gap-0.5">
+        <Text variant="title" role="heading">
+          {recipe.title}
+        </Text>
+        {facts ? <Text color="textMuted">{capitalize(facts)}</Text> : null}
+        {hasReport && (
+          <Text variant="caption" color="textMuted">
+            {formatCoverage(assessment)}
+          </Text>
+        )}
+      </View>
+      {score !== null && (
+        <Ring
+          size={64}
+          fraction={score / MAX_SCORE}
+          value={formatFoodScore(score)}
+          label={`Recipe score ${formatFoodScore(score)} out of ${MAX_SCORE}`}
+          tone={FOOD_GROUP_STYLES[getScoreGroup(score)].tone}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { formatCount } from "@/shared/format/text";
+import { Text } from "@/shared/ui/Text";
+
+import type { RecipeResults } from "../../application/useRecipeResults";
+import { formatHiddenCauses } from "../../domain/recipeWarnings";
+
+interface ResultSummaryProps {
+  results: RecipeResults;
+  isSearching: boolean;
+}
+
+export function ResultSummary({ results, isSearching }: ResultSummaryProps): ReactNode {
+  const { catalog, filter, listedRecipes, hiddenRecipes, suitableCount } = results;
+  const { hasReport } = catalog.guide;
+  const listedHiddenCount = filter.isShowingAll ? hiddenRecipes.length : 0;
+  const uncheckedCount = listedRecipes.length - listedHiddenCount - suitableCount;
+  const countText = hasReport
+    ? formatCount(suitableCount, "suits you", "suit you")
+    : formatCount(listedRecipes.length, "recipe");
+  const hiddenText = filter.isShowingAll
+    ? `${formatCount(hiddenRecipes.length, "recipe")} shown with a warning`
+    : `${formatCount(hiddenRecipes.length, "recipe")} hidden`;
+  return (
+    <View accessible aria-live="polite" className="gap-0.5">
+      <Text color="textMuted">
+        <Text weight="medium">{isSearching ? "Searching…" : countText}</Text>
+        {hasReport && !isSearching && " · best match first"}
+      </Text>
+      {hiddenRecipes.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {hiddenText}: {formatHiddenCauses(hiddenRecipes)}
+        </Text>
+      )}
+      {uncheckedCount > 0 && (
+        <Text variant="caption" color="textMuted">
+          {formatCount(uncheckedCount, "recipe")} could not be checked for your allergies
+        </Text>
+      )}
+    </View>
+  );
+}
