@@ -15,6 +15,7 @@ import {
   describeText,
   type IngredientSource,
 } from "../domain/additions";
+import { buildStaleItemEdits } from "../domain/staleItems";
 import { shoppingChannel } from "../infrastructure/shoppingChannel";
 
 /** Each function works offline, shows no message and returns the number of rows it concerns. */
@@ -40,7 +41,13 @@ export function useAddToShoppingList(): ShoppingAdditions {
     return {
       addText: (text) => addItems([describeText(text, guide)]),
       addFood: (food) => addItems([describeFood(food, guide)]),
-      addIngredients: (sources) => addItems(describeIngredients(sources, guide)),
+      addIngredients(sources) {
+        const additions = describeIngredients(sources, guide);
+        const sourceNames = sources.map(({ source }) => source);
+        const staleEdits = buildStaleItemEdits(readShoppingList(scope), sourceNames, additions);
+        enqueue(staleEdits.map((edit) => ({ ...edit, updatedAt: new Date().toISOString() })));
+        return addItems(additions);
+      },
     };
   }, [scope, guide, enqueue]);
 }
