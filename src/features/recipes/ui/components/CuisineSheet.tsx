@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { foldText } from "@/features/foods/domain/words";
 import { formatCount } from "@/shared/format/text";
 import { Chip } from "@/shared/ui/Chip";
 import { SearchField } from "@/shared/ui/SearchField";
@@ -29,7 +28,7 @@ export function CuisineSheet({
     [catalog, filter],
   );
   const matches = cuisines.filter(({ cuisine }) =>
-    foldText(cuisine).includes(foldText(searchText.trim())),
+    cuisine.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
   return (
     <Sheet title="Cuisine" onClose={onClose}>
