@@ -4,10 +4,11 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from innerleaf.errors import ApiError, ErrorCode, ErrorResponse, FieldError
+from innerleaf.errors import ApiError, ErrorCode, ErrorResponse, FieldError, UnauthorizedError
 
 MAX_FIELD_ERRORS = 20
 
@@ -22,6 +23,13 @@ def build_error_response(
 ) -> JSONResponse:
     body = ErrorResponse(error_code=error_code, message=message, field_errors=field_errors)
     return JSONResponse(body.model_dump(exclude_none=True), status_code)
+
+
+def is_missing_user_violation(error: database_errors.IntegrityError) -> bool:
+    """Whether a write referenced an account that was deleted after its token was checked."""
+    if not isinstance(error.orig, ForeignKeyViolation):
+        return False
+    return (error.orig.diag.constraint_name or "").endswith("_user_id")
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -52,6 +60,14 @@ def register_error_handlers(app: FastAPI) -> None:
         response = build_error_response(error.status_code, error_code, error.detail)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(database_errors.IntegrityError)
+    async def handle_integrity_error(
+        request: Request, error: database_errors.IntegrityError
+    ) -> JSONResponse:
+        if not is_missing_user_violation(error):
+            raise error
+        return await handle_api_error(request, UnauthorizedError())
 
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)

@@ -1,5 +1,5 @@
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field
@@ -63,3 +63,11 @@ class ProfileUpdate(ApiModel):
     excluded_foods: ExcludedFoods = Field(default_factory=list)
     notify_results: bool = Field(default_factory=lambda: True)
     advisory_ack_at: DeviceTimestamp | None = None
+
+
+class AccountExport(ApiModel):
+    exported_at: datetime
+    profile: Profile
+    records: dict[str, list[dict[str, Any]]] = Field(
+        description="The user's rows, keyed by table name."
+    )

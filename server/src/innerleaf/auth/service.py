@@ -12,7 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.account.models import User
 from innerleaf.account.schemas import Profile
-from innerleaf.attempt_limits import AttemptLimit, release_attempt, reserve_attempt
+from innerleaf.account.service import get_user
+from innerleaf.attempt_limits import Attempt, AttemptLimit, release_attempt, reserve_attempt
 from innerleaf.auth.errors import (
     InvalidCredentialsError,
     InvalidVerificationCodeError,
@@ -28,6 +29,7 @@ from innerleaf.auth.schemas import (
     SignInResult,
 )
 from innerleaf.auth.sessions import Principal, create_session, revoke_sessions
+from innerleaf.errors import UnauthorizedError
 from innerleaf.settings import Settings
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -37,7 +39,15 @@ CODE_FAILURE_LIMIT = AttemptLimit("code_failure", 10)
 PASSWORD_FAILURE_LIMIT = AttemptLimit("password_failure", 10)
 
 
+async def delete_expired_records(session: AsyncSession) -> None:
+    """Keep neither the address of someone who never signed in nor attempts that no longer count."""
+    await session.execute(delete(VerificationCode).where(VerificationCode.expires_at < func.now()))
+    await session.execute(delete(Attempt).where(Attempt.expires_at < func.now()))
+    await session.commit()
+
+
 async def request_code(session: AsyncSession, settings: Settings, email: str) -> None:
+    await delete_expired_records(session)
     attempt_id = await reserve_attempt(session, settings, CODE_REQUEST_LIMIT, email)
     verification_code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
@@ -83,9 +93,19 @@ async def sign_in_with_code(
     if consumed_email is None:
         raise InvalidVerificationCodeError
     await release_attempt(session, attempt_id)
-    await session.execute(insert(User).values(email=request.email).on_conflict_do_nothing())
-    user = (await session.scalars(select(User).where(User.email == request.email))).one()
+    user = await lock_or_create_user(session, request.email)
     return complete_sign_in(session, settings, user, request)
+
+
+async def lock_or_create_user(session: AsyncSession, email: str) -> User:
+    """One statement, so that a concurrent account deletion cannot remove the row in between."""
+    users = await session.scalars(
+        insert(User)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        .returning(User)
+    )
+    return users.one()
 
 
 async def sign_in_with_password(
@@ -120,7 +140,9 @@ def complete_sign_in(
 async def set_password(session: AsyncSession, principal: Principal, password: str) -> None:
     await session.commit()
     password_hash = await hash_secret(password)
-    await session.execute(
-        update(User).where(User.id == principal.user_id).values(password_hash=password_hash)
-    )
+    user = await get_user(session, principal.user_id, for_update=True)
+    # Another password change can have revoked this token while the password was hashed.
+    if await session.get(AuthSession, principal.session_id) is None:
+        raise UnauthorizedError
+    user.password_hash = password_hash
     await revoke_sessions(session, principal.user_id, AuthSession.id != principal.session_id)

@@ -77,13 +77,13 @@ async def revoke_sessions(
     session: AsyncSession, user_id: UUID, condition: ColumnElement[bool]
 ) -> None:
     """Delete the user's sessions that meet `condition`, and a push token that they registered."""
-    revoked_ids = await session.scalars(
-        delete(AuthSession)
-        .where(AuthSession.user_id == user_id, condition)
-        .returning(AuthSession.id)
-    )
+    is_revoked = (AuthSession.user_id == user_id) & condition
+    # The user is locked before the sessions, in the same order as in account deletion.
     await session.execute(
         update(User)
-        .where(User.id == user_id, User.push_session_id.in_(revoked_ids.all()))
+        .where(
+            User.id == user_id, User.push_session_id.in_(select(AuthSession.id).where(is_revoked))
+        )
         .values(push_token=None, push_platform=None, push_session_id=None)
     )
+    await session.execute(delete(AuthSession).where(is_revoked))
