@@ -1,5 +1,6 @@
 import { FakeApiError, type Route } from "./route";
 import { accountRoutes } from "./routes/account";
+import { authRoutes } from "./routes/auth";
 import { ingredientRoutes } from "./routes/ingredients";
 import { kitRoutes } from "./routes/kits";
 import { recipeRoutes } from "./routes/recipes";
@@ -12,6 +13,7 @@ import { createState, type FakeAccount, type FakeState } from "./state";
 const ROUTES: Route[] = [
   ...accountRoutes,
   ...syncedRecordRoutes,
+  ...authRoutes,
   ...ingredientRoutes,
   ...kitRoutes,
   ...questionnaireRoutes,

@@ -7,6 +7,7 @@ export interface FakeAccount {
   checkIns: Schemas["CheckIn"][];
   plantEntries: Schemas["PlantEntry"][];
   plannedMeals: Schemas["PlannedMeal"][];
+  password?: string;
   tokens: string[];
   favourites: Omit<Schemas["FavouriteRecipe"], "recipe">[];
   kits: Schemas["LinkedKit"][];
@@ -18,6 +19,7 @@ export interface FakeAccount {
 }
 
 export interface FakeState {
+  verificationCodesByEmail: Record<string, string>;
   accounts: FakeAccount[];
   ingredients: Schemas["Ingredient"][];
   registeredKitCodes: string[];
@@ -27,6 +29,7 @@ export interface FakeState {
 
 export function createState(): FakeState {
   return {
+    verificationCodesByEmail: {},
     accounts: [],
     ingredients: INGREDIENTS,
     registeredKitCodes: [],

@@ -1,8 +1,8 @@
 import { createSessionStorage } from "@/features/auth/infrastructure/sessionStorage";
 import { type Services, ServicesContext } from "@/shared/services/services";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { act, renderRouter } from "expo-router/testing-library";
-
 
 import { FakeServer } from "../fake-server/fakeServer";
 import { addAccount, type FakeAccount } from "../fake-server/state";
@@ -33,8 +33,12 @@ export async function renderApp({ server, account, url = "/", ...options }: Rend
     ...options.services,
   };
   if (account) {
-    const session = { userId: account.profile.id, token: account.tokens[0]! };
-    await createSessionStorage(services.tokenStorage).write(session);
+    const session = {
+      userId: account.profile.id,
+      token: account.tokens[0]!,
+      issuedAtMs: Date.now(),
+    };
+    await createSessionStorage(services.tokenStorage, AsyncStorage).write(session);
   }
   const result = renderRouter("./src/app", {
     initialUrl: url,

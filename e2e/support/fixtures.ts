@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { test as baseTest, expect } from "@playwright/test";
 
 import { createSessionStorage } from "@/features/auth/infrastructure/sessionStorage";
+import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
 
 import { type Account, createAccount, type SampleState } from "./accounts";
 
@@ -35,11 +36,13 @@ export const test = baseTest.extend<Fixtures>({
         typeof stateOrAccount === "string" ? await createAccount(stateOrAccount) : stateOrAccount;
       // Any document of the app's origin gives access to the preview's storage.
       await page.goto("/status");
-      await createSessionStorage({
+      const storage: KeyValueStorage = {
         getItem: (key) => page.evaluate((key) => localStorage.getItem(key), key),
         setItem: (...entry) => page.evaluate((entry) => localStorage.setItem(...entry), entry),
         removeItem: (key) => page.evaluate((key) => localStorage.removeItem(key), key),
-      }).write({ userId: account.user.id, token: account.token });
+      };
+      const session = { userId: account.user.id, token: account.token, issuedAtMs: Date.now() };
+      await createSessionStorage(storage, storage).write(session);
       await page.goto(url);
       return account;
     });

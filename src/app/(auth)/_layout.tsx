@@ -1,8 +1,3 @@
-import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+export { AuthLayout as default } from "@/features/auth/ui/layouts/AuthLayout";
 
 export const unstable_settings = { anchor: "welcome" };
-
-export default function AuthLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}

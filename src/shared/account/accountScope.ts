@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import { createContext } from "react";
 
 import { type ApiClient, createApiClient, type Credentials } from "@/shared/api/client";
+import { subscribeToResume } from "@/shared/api/connectivity";
 import { createQueryClient } from "@/shared/api/queryClient";
 import type { Services } from "@/shared/services/services";
 import { createNamespacedStorage, type KeyValueStorage } from "@/shared/storage/keyValueStorage";
@@ -46,13 +47,7 @@ export async function openAccountScope(
     onRejected: () => showToast({ message: "One of your changes couldn’t be saved." }),
   });
 
-  const flushIfActive = (isActive: boolean): void => {
-    if (isActive) void syncQueue.flush();
-  };
-  const unsubscribers = [
-    onlineManager.subscribe(flushIfActive),
-    focusManager.subscribe(flushIfActive),
-  ];
+  const unsubscribe = subscribeToResume(syncQueue.flush);
   void syncQueue.flush();
 
   async function eraseCache(): Promise<void> {
@@ -67,7 +62,7 @@ export async function openAccountScope(
     storage,
     syncQueue,
     close() {
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       syncQueue.stop();
       queryClient.clear();
     },

@@ -23,6 +23,18 @@ export function watchConnectivity(apiUrl: string): () => void {
   };
 }
 
+/** Calls `listener` when the app reconnects or returns to the foreground. */
+export function subscribeToResume(listener: () => void): () => void {
+  const notifyIfActive = (isActive: boolean): void => {
+    if (isActive) listener();
+  };
+  const unsubscribers = [
+    onlineManager.subscribe(notifyIfActive),
+    focusManager.subscribe(notifyIfActive),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

@@ -24,7 +24,9 @@ export function useUpdateProfile(): UseMutationResult<Profile, Error, Schemas["P
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => readData(api.PATCH("/v1/me", { body })),
-    async onSuccess(profile) {
+    async onSuccess(profile, changes) {
+      // The server derives the band of Microbiome Age from birthYear when a kit has no answers.
+      if ("birthYear" in changes) void queryClient.invalidateQueries({ queryKey: ["reports"] });
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, profile);
     },

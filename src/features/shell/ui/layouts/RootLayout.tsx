@@ -26,10 +26,7 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => watchConnectivity(services.config.apiUrl), [services]);
 
-  useEffect(() => {
-    void sessionStore.getState().restoreSession();
-    return () => sessionStore.getState().scope?.close();
-  }, [sessionStore]);
+  useEffect(() => sessionStore.getState().start(), [sessionStore]);
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -1,0 +1,1 @@
+export { EditDietScreen as default } from "@/features/settings/ui/screens/EditDietScreen";

@@ -1,0 +1,1 @@
+export { EditPasswordScreen as default } from "@/features/settings/ui/screens/EditPasswordScreen";

@@ -1,0 +1,1 @@
+export { PasswordSignInScreen as default } from "@/features/auth/ui/screens/PasswordSignInScreen";

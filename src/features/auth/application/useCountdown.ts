@@ -1,0 +1,21 @@
+import { useEffect, useState } from "react";
+
+/** Counts down from mount. It follows the clock, because timers pause in the background. */
+export function useCountdown(durationSeconds: number): {
+  remainingSeconds: number;
+  restart: () => void;
+} {
+  const [startMs, setStartMs] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(startMs);
+  const elapsedSeconds = Math.max(Math.floor((nowMs - startMs) / 1000), 0);
+  const remainingSeconds = Math.max(durationSeconds - elapsedSeconds, 0);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  return { remainingSeconds, restart: () => setStartMs(Date.now()) };
+}
