@@ -1,9 +1,15 @@
 """Creates a user's records through the API."""
 
 from datetime import UTC, datetime
+from uuid import uuid4
 
 from dev.sample_accounts import SAMPLE_ANSWERS, generate_kit_code
 from dev.sample_reports import build_sample_report
+
+SHOPPING_ITEM = {"id": "1", "text": "Limes", "foodId": None, "category": "Fruit", "checked": False}
+CHECK_IN = {"stoolType": 4, "comfort": 3, "symptoms": [], "redFlags": []}
+PLANT_ENTRY = {"name": "leek", "source": "picker", "species": "leek"}
+PLANNED_MEAL = {"mealType": "dinner", "servings": 2, "cooked": False}
 
 
 class AccountBuilder:
@@ -25,6 +31,12 @@ class AccountBuilder:
     def publish_report(self, code):
         report = build_sample_report(code, datetime.now(UTC)).model_dump(mode="json")
         return self.send_as_lab("PUT", f"/reports/report-{code}", report)
+
+    def sync_record(self, path, record):
+        now = datetime.now(UTC).isoformat()
+        change = {"date": get_today(), "deleted": False, "updatedAt": now, **record}
+        body = {"sentAt": now, "deviceId": str(uuid4()), "changes": [change]}
+        return self.send_as_user("POST", f"{path}/sync", body)
 
     def delete_account(self, *, delete_reports=False):
         return self.send_as_user("DELETE", f"/me?deleteReports={delete_reports}")
@@ -80,6 +92,14 @@ class AccountBuilder:
         ]
         for method, path, body in requests:
             self.send_as_user(method, path, body).raise_for_status()
+        records_by_path = {
+            "/shopping-items": SHOPPING_ITEM,
+            "/journal/check-ins": CHECK_IN,
+            "/journal/plants": PLANT_ENTRY,
+            "/meal-plan": {**PLANNED_MEAL, "recipeId": recipe_id},
+        }
+        for path, record in records_by_path.items():
+            self.sync_record(path, record).raise_for_status()
 
 
 def get_today():

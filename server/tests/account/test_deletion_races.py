@@ -6,6 +6,8 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import text
 
+from tests.account.builders import CHECK_IN, SHOPPING_ITEM
+
 LOCK_WAIT_TIMEOUT_SECONDS = 30
 COUNT_BLOCKED_CONNECTIONS = """
     SELECT count(*) FROM pg_stat_activity
@@ -85,6 +87,17 @@ def test_favourite_that_waits_for_a_deletion_gets_401(account, recipe_id, overla
         "users",
         account.delete_account,
         lambda: account.send_as_user("PUT", f"/favourites/{recipe_id}"),
+    )
+
+    assert status_codes == (204, 401)
+
+
+@pytest.mark.parametrize(
+    ("path", "record"), [("/shopping-items", SHOPPING_ITEM), ("/journal/check-ins", CHECK_IN)]
+)
+def test_sync_that_waits_for_a_deletion_gets_401(account, overlap_requests, path, record):
+    status_codes = overlap_requests(
+        "users", account.delete_account, lambda: account.sync_record(path, record)
     )
 
     assert status_codes == (204, 401)
