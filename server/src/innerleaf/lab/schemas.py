@@ -2,7 +2,15 @@ from collections import Counter
 from datetime import UTC, date, datetime, timedelta
 from typing import Annotated, Literal, Self
 
-from pydantic import AwareDatetime, Field, StringConstraints, field_validator, model_validator
+from pydantic import (
+    AwareDatetime,
+    Field,
+    StrictFloat,
+    StringConstraints,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
 
 from innerleaf.account.schemas import MAX_AGE
 from innerleaf.kits.codes import KitCode
@@ -69,16 +77,25 @@ class KitStatusUpdate(ApiModel):
 
 class LabScore(ApiModel):
     key: ScoreKey
-    value: float = Field(ge=0)
-    band: Band = Field(
-        description="Used only for microbiome_age, and only while the user's age is unknown."
+    value: StrictFloat = Field(ge=0)
+    band: Band | None = Field(
+        default=None,
+        description="Required for microbiome_age, where it applies while the user's age is "
+        "unknown. Ignored for the other scores.",
     )
 
+    @field_validator("value")
+    @classmethod
+    def validate_maximum(cls, value: float, info: ValidationInfo) -> float:
+        maximum = MAX_AGE if info.data.get("key") == ScoreKey.MICROBIOME_AGE else MAX_POINTS
+        if value > maximum:
+            raise ValueError(f"must be at most {maximum}")
+        return value
+
     @model_validator(mode="after")
-    def validate_maximum(self) -> Self:
-        maximum = MAX_AGE if self.key == ScoreKey.MICROBIOME_AGE else MAX_POINTS
-        if self.value > maximum:
-            raise ValueError(f"value of {self.key} must be at most {maximum}")
+    def require_age_band(self) -> Self:
+        if self.key == ScoreKey.MICROBIOME_AGE and self.band is None:
+            raise ValueError("band is required when key is microbiome_age")
         return self
 
 
@@ -86,7 +103,7 @@ class LabFoodScore(ApiModel):
     food_id: ShortText
     name: LabText
     category: ShortText
-    score: float = Field(ge=0, le=10)
+    score: StrictFloat = Field(ge=0, le=10)
     aliases: list[LabText] = Field(default_factory=list, max_length=100)
 
 

@@ -62,6 +62,7 @@ async def update_kit_status(session: AsyncSession, code: str, update: KitStatusU
 def build_score(score: LabScore) -> Score:
     unit = get_unit(score.key)
     band = score.band if unit == ScoreUnit.YEARS else derive_points_band(score.key, score.value)
+    assert band is not None, "LabScore requires band for microbiome_age."
     return Score(key=score.key, value=score.value, unit=unit, band=band)
 
 

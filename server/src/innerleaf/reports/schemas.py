@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StrictInt, StringConstraints
 
 from innerleaf.reports.scoring import Band, FoodGroup, ScoreKey, ScoreUnit
 from innerleaf.schemas import ApiModel, TrimmedText
@@ -25,7 +25,7 @@ class Score(ApiModel):
 
 class SimilarProfile(ApiModel):
     condition: LabText
-    similarity_pct: int = Field(ge=0, le=100)
+    similarity_pct: StrictInt = Field(ge=0, le=100)
 
 
 class ReportSummary(ApiModel):
