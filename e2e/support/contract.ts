@@ -3,18 +3,23 @@ import { test } from "@playwright/test";
 import type { ApiClient } from "@/shared/api/client";
 import { FakeServer } from "@dev/fake-server/fakeServer";
 import { addAccount } from "@dev/fake-server/state";
+import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
+import { addReport } from "@dev/testing/reportFixtures";
 
 import { createAccount, createClient } from "./accounts";
 
 export interface Backend {
   /** Returns a client that is signed in to a new, empty account. */
   signUp(): Promise<ApiClient>;
+  /** The same, for an account with one report that has foods and supplements. */
+  signUpWithReport(): Promise<ApiClient>;
 }
 
 function createRealBackend(): Backend {
   return {
     signUp: async () => (await createAccount("new")).api,
+    signUpWithReport: async () => (await createAccount("one-report")).api,
   };
 }
 
@@ -23,6 +28,14 @@ function createFakeBackend(): Backend {
   server.state.recipes = [buildRecipe(1, "Dal", ["lentils"]), buildRecipe(2, "Pilaf", ["rice"])];
   return {
     signUp: async () => createClient(addAccount(server.state).tokens[0], server.fetch),
+    async signUpWithReport() {
+      const account = addAccount(server.state);
+      addReport(account, {
+        foodScores: buildFoodScores(),
+        supplements: [{ type: "prebiotic", name: "Psyllium husk", reason: "A soluble fibre." }],
+      });
+      return createClient(account.tokens[0], server.fetch);
+    },
   };
 }
 

@@ -1,0 +1,1 @@
+export { ScoreDetailScreen as default } from "@/features/reports/ui/screens/ScoreDetailScreen";

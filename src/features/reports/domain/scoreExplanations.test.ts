@@ -1,0 +1,8 @@
+import { SCORE_KEYS } from "./scoreDefinitions";
+import { SCORE_EXPLANATIONS } from "./scoreExplanations";
+
+test.each(SCORE_KEYS)("the explanation of %s gives no dose and calls nothing safe", (key) => {
+  const text = Object.values(SCORE_EXPLANATIONS[key]).join(" ");
+
+  expect(text).not.toMatch(/\d|\bsafe|\bcure|\bcapsule/i);
+});

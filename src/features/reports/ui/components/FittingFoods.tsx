@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { FoodIllustration } from "@/features/foods/ui/components/FoodIllustration";
+import { Text } from "@/shared/ui/Text";
+
+import { TitledCard } from "./TitledCard";
+import { useNewestFoodGuide } from "../../application/useNewestFoodGuide";
+import { selectFittingFoods } from "../../domain/leadingFoods";
+import type { ScoreKey } from "../../domain/report";
+
+const FOOD_COUNT = 4;
+
+/** Shows nothing until the food guide has loaded, or if no food fits the score. */
+export function FittingFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
+  const guide = useNewestFoodGuide().data;
+  if (!guide) return null;
+  const foods = selectFittingFoods(guide, scoreKey, FOOD_COUNT);
+  if (foods.length === 0) return null;
+  return (
+    <TitledCard title="From your Eat often list">
+      <View className="flex-row flex-wrap gap-y-3">
+        {foods.map(({ foodId, name, category }) => (
+          <Pressable
+            key={foodId}
+            role="button"
+            onPress={() => router.push({ pathname: "/food/[id]", params: { id: foodId } })}
+            className="min-w-[76px] grow basis-1/4 items-center gap-1.5 px-0.5 active:opacity-60"
+          >
+            <FoodIllustration
+              ingredient={guide.findIngredient(name)}
+              category={category}
+              size={56}
+            />
+            <Text variant="caption" className="text-center">
+              {name}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </TitledCard>
+  );
+}
