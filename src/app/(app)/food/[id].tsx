@@ -1,0 +1,1 @@
+export { FoodDetailScreen as default } from "@/features/food-guide/ui/screens/FoodDetailScreen";
