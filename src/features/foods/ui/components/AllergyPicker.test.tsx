@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 
 import { INGREDIENTS as mockIngredients } from "@dev/testing/foodFixtures";
@@ -9,7 +9,7 @@ jest.mock("../../application/foodQueries", () => ({
   useIngredients: () => ({ data: mockIngredients }),
 }));
 
-function renderPicker(excludedFoods: string[] = []) {
+async function renderPicker(excludedFoods: string[] = []) {
   const onChange = jest.fn();
   function Form() {
     const [value, setValue] = useState<AllergySelection>({ allergies: [], excludedFoods });
@@ -24,6 +24,8 @@ function renderPicker(excludedFoods: string[] = []) {
     );
   }
   render(<Form />);
+  // Icons load their font asynchronously.
+  await act(async () => {});
   return (): AllergySelection => onChange.mock.lastCall[0];
 }
 
@@ -33,16 +35,16 @@ function typeFood(text: string) {
   }
 }
 
-test("an allergen chip selects its allergen", () => {
-  const getValue = renderPicker();
+test("an allergen chip selects its allergen", async () => {
+  const getValue = await renderPicker();
 
   fireEvent.press(screen.getByRole("checkbox", { name: "Tree nuts" }));
 
   expect(getValue().allergies).toEqual(["tree_nuts"]);
 });
 
-test("a suggestion replaces the typed text", () => {
-  const getValue = renderPicker();
+test("a suggestion replaces the typed text", async () => {
+  const getValue = await renderPicker();
   typeFood("ki");
 
   fireEvent.press(screen.getByRole("button", { name: "Add kiwi" }));
@@ -50,32 +52,32 @@ test("a suggestion replaces the typed text", () => {
   expect(getValue().excludedFoods).toEqual(["kiwi"]);
 });
 
-test("typed foods count without a press on Add", () => {
-  const getValue = renderPicker();
+test("typed foods count without a press on Add", async () => {
+  const getValue = await renderPicker();
 
   typeFood("kiwi, lemon");
 
   expect(getValue().excludedFoods).toEqual(["kiwi", "lemon"]);
 });
 
-test("typing past the name of a listed food keeps that food", () => {
-  const getValue = renderPicker(["egg"]);
+test("typing past the name of a listed food keeps that food", async () => {
+  const getValue = await renderPicker(["egg"]);
 
   typeFood("eggplant");
 
   expect(getValue().excludedFoods).toEqual(["egg", "eggplant"]);
 });
 
-test("a food is not listed twice under two names", () => {
-  const getValue = renderPicker(["aubergine"]);
+test("a food is not listed twice under two names", async () => {
+  const getValue = await renderPicker(["aubergine"]);
 
   typeFood("Eggplants");
 
   expect(getValue().excludedFoods).toEqual(["aubergine"]);
 });
 
-test("a food that the reference lacks gets a note", () => {
-  renderPicker();
+test("a food that the reference lacks gets a note", async () => {
+  await renderPicker();
   typeFood("kiwwi");
 
   fireEvent.press(screen.getByRole("button", { name: "Add" }));
@@ -83,8 +85,8 @@ test("a food that the reference lacks gets a note", () => {
   expect(screen.getByText(/We don’t know “kiwwi”/)).toBeOnTheScreen();
 });
 
-test("a listed food can be removed", () => {
-  const getValue = renderPicker(["kiwi"]);
+test("a listed food can be removed", async () => {
+  const getValue = await renderPicker(["kiwi"]);
 
   fireEvent.press(screen.getByRole("button", { name: "Remove kiwi" }));
 
