@@ -8,18 +8,22 @@ import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { addReport } from "@dev/testing/reportFixtures";
 
 import { createAccount, createClient } from "./accounts";
+import { generateKitCode, registerKit } from "./kits";
 
 export interface Backend {
   /** Returns a client that is signed in to a new, empty account. */
   signUp(): Promise<ApiClient>;
   /** The same, for an account with one report that has foods and supplements. */
   signUpWithReport(): Promise<ApiClient>;
+  /** Returns the code of a new, unlinked kit. */
+  registerKit(): Promise<string>;
 }
 
 function createRealBackend(): Backend {
   return {
     signUp: async () => (await createAccount("new")).api,
     signUpWithReport: async () => (await createAccount("one-report")).api,
+    registerKit,
   };
 }
 
@@ -35,6 +39,11 @@ function createFakeBackend(): Backend {
         supplements: [{ type: "prebiotic", name: "Psyllium husk", reason: "A soluble fibre." }],
       });
       return createClient(account.tokens[0], server.fetch);
+    },
+    async registerKit() {
+      const code = generateKitCode();
+      server.state.registeredKitCodes.push(code);
+      return code;
     },
   };
 }

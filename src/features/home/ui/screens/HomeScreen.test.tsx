@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import type { Kit } from "@/features/kits/domain/kit";
+import { formatDate } from "@/shared/format/dates";
+import { buildKit, buildSentKit, getPastDate, KIT_CODE } from "@dev/testing/kitFixtures";
+import { createBackend, renderApp } from "@dev/testing/renderApp";
+
+async function renderHome(...kits: Kit[]) {
+  const backend = createBackend({ displayName: "Maya" });
+  backend.account.kits = kits;
+  return { ...backend, ...(await renderApp(backend)) };
+}
+
+test("the header greets the user by name", async () => {
+  await renderHome();
+
+  expect(await screen.findByRole("heading", { name: "Hello, Maya" })).toBeOnTheScreen();
+});
+
+test("with no kit, Home leads to linking one", async () => {
+  await renderHome();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Link your kit" }));
+
+  expect(screen).toHavePathname("/kits/link");
+});
+
+test("a card shows the status, the days since sending and the expected date", async () => {
+  await renderHome(buildSentKit(19, { status: "analysing" }));
+
+  const card = await screen.findByRole("button", { name: /Results expected/ });
+
+  expect(card).toHaveTextContent(/Analysing/);
+  expect(card).toHaveTextContent(/Sent 19 days ago/);
+  expect(card).toHaveTextContent(formatDate(getPastDate(-9)), { exact: false });
+});
+
+test("on day 29 a card says that it is taking longer than usual", async () => {
+  await renderHome(buildSentKit(29));
+
+  expect(await screen.findByText("Taking longer than usual")).toBeOnTheScreen();
+});
+
+test("a kit at the lab asks for its missing questionnaire", async () => {
+  await renderHome(buildKit({ status: "received", receivedOn: getPastDate(1) }));
+
+  expect(await screen.findByText("The lab needs your questionnaire")).toBeOnTheScreen();
+});
+
+test("each kit has a card", async () => {
+  await renderHome(buildKit(), buildSentKit(3, { code: "SAMPLE001D" }));
+
+  expect(await screen.findAllByText(/^Kit [0-9A-Z]{10}$/)).toHaveLength(2);
+});
+
+test("a card opens its kit", async () => {
+  await renderHome(buildKit());
+
+  fireEvent.press(await screen.findByRole("button", { name: /Answer the questionnaire/ }));
+
+  expect(screen).toHavePathname(`/kits/${KIT_CODE}`);
+});
+
+test("a card with a report opens that report", async () => {
+  await renderHome(buildSentKit(30, { status: "report_ready", reportId: "report-1" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "View report" }));
+
+  expect(screen).toHavePathnameWithParams("/report?reportId=report-1");
+});
+
+test("the stored kits are shown when the server is unreachable", async () => {
+  const { server, unmount } = await renderHome(buildSentKit(3));
+  await screen.findByText("Sent 3 days ago");
+  await jest.advanceTimersByTimeAsync(0);
+  unmount();
+  server.isReachable = false;
+
+  await renderApp({ server });
+
+  expect(await screen.findByText("Sent 3 days ago")).toBeOnTheScreen();
+});

@@ -1,0 +1,212 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
+
+import type { Schemas } from "@/shared/api/types";
+import { ANSWERS, buildKit, KIT_CODE } from "@dev/testing/kitFixtures";
+import { createBackend, renderApp } from "@dev/testing/renderApp";
+
+const url = `/kits/${KIT_CODE}/questionnaire`;
+const FIRST_STEP_ANSWERS = { age: 34, sex: "female" } as const;
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Opens the questionnaire, with a stored one on the server if `stored` is given. */
+async function renderQuestionnaire(stored?: Partial<Schemas["KitQuestionnaire"]>) {
+  const backend = createBackend();
+  const updatedAt = new Date().toISOString();
+  const defaults = {
+    kitCode: KIT_CODE,
+    answers: {},
+    submitted: false,
+    submittedAt: null,
+    updatedAt,
+  };
+  backend.account.kits.push(buildKit());
+  backend.account.questionnaires = stored ? [{ ...defaults, ...stored }] : [];
+  return { ...backend, ...(await renderApp({ ...backend, url })) };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+test("an invalid answer keeps the step open and shows its limits", async () => {
+  await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "231");
+
+  await pressButton("Continue");
+
+  expect(screen.getByText(/centimetres, from 100 to 230/)).toBeOnTheScreen();
+});
+
+test("each step saves a draft on the server", async () => {
+  const { account } = await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "168");
+  await typeText("Weight", "72,5");
+
+  await pressButton("Continue");
+
+  await waitFor(() =>
+    expect(account.questionnaires[0].answers).toMatchObject({ age: 34, weightKg: 72.5 }),
+  );
+});
+
+test("feet, inches and pounds are stored in cm and kg", async () => {
+  const { account } = await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  fireEvent.press(await screen.findByRole("tab", { name: "ft and lb" }));
+  await typeText("Height, feet", "5");
+  await typeText("Height, inches", "6");
+  await typeText("Weight", "160");
+
+  await pressButton("Continue");
+
+  await waitFor(() =>
+    expect(account.questionnaires[0].answers).toMatchObject({ heightCm: 167.6, weightKg: 72.6 }),
+  );
+});
+
+test("switching units back and forth does not change a value", async () => {
+  await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "168");
+
+  fireEvent.press(screen.getByRole("tab", { name: "ft and lb" }));
+  fireEvent.press(screen.getByRole("tab", { name: "cm and kg" }));
+
+  expect(screen.getByLabelText("Height")).toHaveDisplayValue("168");
+});
+
+test("half-typed text is restored after an offline restart", async () => {
+  const { server, unmount } = await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "16");
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  unmount();
+  server.isReachable = false;
+
+  await renderApp({ server, url });
+
+  expect(await screen.findByLabelText("Height")).toHaveDisplayValue("16");
+});
+
+test("answers from another device appear beside this device's edits", async () => {
+  const { server, account, unmount } = await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "170");
+  unmount();
+  account.questionnaires[0].answers = { ...FIRST_STEP_ANSWERS, weightKg: 60 };
+
+  await renderApp({ server, url });
+
+  expect(await screen.findByDisplayValue("60")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Height")).toHaveDisplayValue("170");
+});
+
+test("steps continue offline, and the header says where the draft is", async () => {
+  const { server } = await renderQuestionnaire({ answers: { ...ANSWERS, sleepHours: null } });
+  await typeText("Sleep each night", "7");
+  server.isReachable = false;
+
+  await pressButton("Continue");
+
+  expect(await screen.findByText("Saved on this phone")).toBeOnTheScreen();
+  expect(screen.getByText("Any food allergies?")).toBeOnTheScreen();
+});
+
+test("None of these clears the chosen symptoms", async () => {
+  await renderQuestionnaire({ answers: { ...ANSWERS, symptoms: null } });
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Bloating" }));
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "None of these" }));
+
+  expect(screen.getByRole("checkbox", { name: "Bloating" })).not.toBeChecked();
+});
+
+test("the allergy step needs an explicit answer", async () => {
+  await renderQuestionnaire({ answers: { ...ANSWERS, allergies: null } });
+
+  await pressButton("Continue");
+
+  expect(screen.getByText(/Choose your allergies/)).toBeOnTheScreen();
+});
+
+test("a change made from the review returns to the review", async () => {
+  await renderQuestionnaire({ answers: ANSWERS });
+  await pressButton(/34 years old/);
+  await typeText("Age", "35");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByText("35 years old · Female")).toBeOnTheScreen();
+});
+
+test("Submit opens a step whose answer has become invalid", async () => {
+  await renderQuestionnaire({ answers: ANSWERS });
+  await pressButton(/34 years old/);
+  await typeText("Age", "");
+  await pressButton("Previous step");
+
+  await pressButton("Submit");
+
+  expect(screen.getByText(/Enter your age/)).toBeOnTheScreen();
+});
+
+test("submitting leads to the kit, which can now be marked as sent", async () => {
+  await renderQuestionnaire({ answers: ANSWERS });
+
+  await pressButton("Submit");
+
+  expect(await screen.findByRole("button", { name: "Mark as sent" })).toBeEnabled();
+});
+
+test("Retry after a connection failure submits the same answers", async () => {
+  const { server, account } = await renderQuestionnaire({ answers: ANSWERS });
+  await screen.findByText("Check your answers");
+  server.isReachable = false;
+  await pressButton("Submit");
+  await screen.findByText(/can’t reach Innerleaf/);
+  server.isReachable = true;
+
+  await pressButton("Retry");
+
+  await screen.findByRole("button", { name: "Mark as sent" });
+  expect(account.questionnaires).toMatchObject([{ submitted: true, answers: ANSWERS }]);
+});
+
+test("submitted answers are read-only", async () => {
+  await renderQuestionnaire({ answers: ANSWERS, submitted: true });
+
+  expect(await screen.findByText("168 cm · 64.5 kg")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /168 cm|Submit/ })).toBeNull();
+});
+
+test("answers that another device submitted first replace the draft", async () => {
+  const { account } = await renderQuestionnaire({ answers: ANSWERS });
+  await screen.findByText("Check your answers");
+  Object.assign(account.questionnaires[0], { submitted: true, answers: { ...ANSWERS, age: 50 } });
+
+  await pressButton("Submit");
+
+  await screen.findByRole("heading", { name: "Your answers" });
+  expect(screen.getByText("50 years old · Female")).toBeOnTheScreen();
+});
+
+test("a second kit starts at the first step with the last answers", async () => {
+  await renderQuestionnaire({ kitCode: "SAMPLE001D", answers: ANSWERS, submitted: true });
+
+  expect(await screen.findByLabelText("Age")).toHaveDisplayValue("34");
+});
+
+test("Android's back button opens the previous step", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await screen.findByLabelText("Height");
+  jest.replaceProperty(Platform, "OS", "android");
+  await typeText("Height", "168");
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  act(() => void handleBackPress());
+
+  expect(screen.getByText("First, about you")).toBeOnTheScreen();
+});
