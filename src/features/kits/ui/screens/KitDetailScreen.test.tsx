@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { formatDate } from "@/shared/format/dates";
+import { pressButton, typeText } from "@dev/testing/interactions";
 import { buildKit, buildSentKit, getPastDate, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
@@ -17,10 +18,6 @@ async function renderKit(kit: Kit) {
 function buildAnsweredKit(): Kit {
   const collectedOn = getPastDate(2);
   return buildKit({ status: "questionnaire_done", questionnaireSubmitted: true, collectedOn });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function readDeviceStorage(): Promise<string> {
@@ -80,7 +77,7 @@ test("deleting the link returns to an empty Home", async () => {
 test("deleting the link erases its answers from the device", async () => {
   await renderKit(buildKit());
   await pressButton("Start questionnaire");
-  fireEvent.changeText(await screen.findByLabelText("Age"), "57");
+  await typeText("Age", "57");
   fireEvent(screen.getByLabelText("Sex"), "valueChange", "female");
   await pressButton("Continue");
   await pressButton("Finish later");

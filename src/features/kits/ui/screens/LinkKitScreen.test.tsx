@@ -6,6 +6,7 @@ import type { BarcodeScanner } from "@/shared/services/barcodeScanner";
 import { Button } from "@/shared/ui/Button";
 import { addAccount } from "@dev/fake-server/state";
 import { fakeBarcodeScanner } from "@dev/fakes/fakeBarcodeScanner";
+import { pressButton, typeText } from "@dev/testing/interactions";
 import { buildKit, buildSentKit, getPastDate, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
@@ -22,12 +23,8 @@ async function renderLinkScreen(scanner: Partial<BarcodeScanner> = {}) {
   return backend;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitCode(text: string) {
-  fireEvent.changeText(await screen.findByLabelText("Kit code"), text);
+  await typeText("Kit code", text);
   await pressButton("Link kit");
 }
 

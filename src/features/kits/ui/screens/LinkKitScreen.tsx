@@ -48,8 +48,8 @@ export function LinkKitScreen(): ReactNode {
 
   function handleCodeChange(text: string): void {
     if (error) clearServerError();
+    clearErrors("code");
     if (normalizeKitCode(text).length >= KIT_CODE_LENGTH) void trigger("code");
-    else clearErrors("code");
   }
 
   return (

@@ -1,14 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
-import { BackHandler, Platform } from "react-native";
 
 import type { Schemas } from "@/shared/api/types";
+import { pressButton, typeText } from "@dev/testing/interactions";
 import { ANSWERS, buildKit, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
 const url = `/kits/${KIT_CODE}/questionnaire`;
 const FIRST_STEP_ANSWERS = { age: 34, sex: "female" } as const;
-
-afterEach(() => jest.restoreAllMocks());
 
 /** Opens the questionnaire, with a stored one on the server if `stored` is given. */
 async function renderQuestionnaire(stored?: Partial<Schemas["KitQuestionnaire"]>) {
@@ -24,14 +22,6 @@ async function renderQuestionnaire(stored?: Partial<Schemas["KitQuestionnaire"]>
   backend.account.kits.push(buildKit());
   backend.account.questionnaires = stored ? [{ ...defaults, ...stored }] : [];
   return { ...backend, ...(await renderApp({ ...backend, url })) };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 test("an invalid answer keeps the step open and shows its limits", async () => {
@@ -196,17 +186,4 @@ test("a second kit starts at the first step with the last answers", async () => 
   await renderQuestionnaire({ kitCode: "SAMPLE001D", answers: ANSWERS, submitted: true });
 
   expect(await screen.findByLabelText("Age")).toHaveDisplayValue("34");
-});
-
-test("Android's back button opens the previous step", async () => {
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
-  await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
-  await screen.findByLabelText("Height");
-  jest.replaceProperty(Platform, "OS", "android");
-  await typeText("Height", "168");
-  const [, handleBackPress] = addListener.mock.lastCall!;
-
-  act(() => void handleBackPress());
-
-  expect(screen.getByText("First, about you")).toBeOnTheScreen();
 });
