@@ -21,7 +21,7 @@ export interface IngredientLine {
   isSubstituted: boolean;
 }
 
-function scaleIngredient(ingredient: RecipeIngredient, scale: number): RecipeIngredient {
+export function scaleIngredient(ingredient: RecipeIngredient, scale: number): RecipeIngredient {
   const { amount, amountMax } = ingredient;
   return {
     ...ingredient,

@@ -2,6 +2,7 @@ import {
   checkInCollection,
   plantEntryCollection,
 } from "@/features/journal/infrastructure/journalCollections";
+import { mealCollection } from "@/features/meal-plan/infrastructure/mealCollection";
 import { favouritesChannel } from "@/features/recipes/infrastructure/favouritesChannel";
 import { shoppingChannel } from "@/features/shopping/infrastructure/shoppingChannel";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
@@ -10,6 +11,7 @@ import type { SyncChannel } from "@/shared/sync/syncChannel";
 export const SYNC_CHANNELS: SyncChannel<unknown>[] = [
   checkInCollection,
   plantEntryCollection,
+  mealCollection,
   favouritesChannel,
   shoppingChannel,
 ];

@@ -1,7 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { JournalTiles } from "@/features/journal/ui/components/JournalTiles";
 import { useKits } from "@/features/kits/application/kitQueries";
+import { TodaysMeals } from "@/features/meal-plan/ui/components/TodaysMeals";
 import { DailySuggestions } from "@/features/recipes/ui/components/DailySuggestions";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { ScrollScreen } from "@/shared/ui/Screen";
@@ -21,6 +23,12 @@ export function HomeScreen(): ReactNode {
     >
       <ConnectionBanner />
       {kits.data?.length === 0 && <HowItWorks />}
+      {kits.data?.length ? (
+        <>
+          <JournalTiles />
+          <TodaysMeals />
+        </>
+      ) : null}
       <DailySuggestions />
     </ScrollScreen>
   );

@@ -1,0 +1,1 @@
+export { AddToWeekScreen as default } from "@/features/meal-plan/ui/screens/AddToWeekScreen";

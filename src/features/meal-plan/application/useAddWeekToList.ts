@@ -1,0 +1,48 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { buildRecipeQuery } from "@/features/recipes/application/recipeQueries";
+import { useAddToShoppingList } from "@/features/shopping/application/useAddToShoppingList";
+import { useAccountScope } from "@/shared/account/accountScope";
+import { formatCount } from "@/shared/format/text";
+import { playSuccessHaptic } from "@/shared/ui/haptics";
+import { showToast } from "@/shared/ui/toastStore";
+
+import type { Week } from "../domain/week";
+import { buildWeekSource, listMealsToBuy } from "../domain/weekIngredients";
+
+/** Fetches each planned recipe ahead, so that it opens and goes on the list offline too. */
+export function usePrefetchRecipes({ meals }: Week): void {
+  const { api, queryClient } = useAccountScope();
+  useEffect(() => {
+    for (const { recipeId } of meals) {
+      void queryClient.prefetchQuery({ ...buildRecipeQuery(api, recipeId), staleTime: Infinity });
+    }
+  }, [api, queryClient, meals]);
+}
+
+export function useAddWeekToList(week: Week): UseMutationResult<void, Error, void> {
+  const { api, queryClient } = useAccountScope();
+  const { addIngredients } = useAddToShoppingList();
+  return useMutation({
+    async mutationFn() {
+      const meals = listMealsToBuy(week);
+      const portions = await Promise.all(
+        meals.map(async ({ recipeId, servings }) => ({
+          recipe: await queryClient.ensureQueryData(buildRecipeQuery(api, recipeId)),
+          servings,
+        })),
+      );
+      const itemCount = addIngredients([buildWeekSource(portions)]);
+      const skippedCount = week.meals.filter((meal) => !meal.cooked).length - meals.length;
+      const skippedNote =
+        skippedCount > 0 ? `. ${formatCount(skippedCount, "meal")} with a warning left out.` : "";
+      playSuccessHaptic();
+      showToast({
+        message: `${formatCount(itemCount, "item")} on your list${skippedNote}`,
+        action: { label: "View list", onPress: () => router.push("/shopping") },
+      });
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+export const PLAN_DAY_COUNT = 7;
+export const MEAL_TYPES = ["breakfast", "lunch", "dinner"] as const;
+export const MAX_SERVINGS = 12;
+
+const DEFAULT_SERVINGS = 2;
+
+export const plannedMealSchema = z.object({
+  date: z.string(),
+  mealType: z.enum(MEAL_TYPES),
+  recipeId: z.int(),
+  servings: z.int(),
+  cooked: z.boolean(),
+});
+
+export type PlannedMeal = z.infer<typeof plannedMealSchema>;
+export type MealType = PlannedMeal["mealType"];
+export type MealSlot = Pick<PlannedMeal, "date" | "mealType">;
+
+export function findMeal<Meal extends MealSlot>(meals: Meal[], slot: MealSlot): Meal | undefined {
+  return meals.find(({ date, mealType }) => date === slot.date && mealType === slot.mealType);
+}
+
+export function listSlots(dates: string[]): MealSlot[] {
+  return dates.flatMap((date) => MEAL_TYPES.map((mealType) => ({ date, mealType })));
+}
+
+/** The most frequent number of servings in `meals`, which a new meal starts with. */
+export function getUsualServings(meals: PlannedMeal[]): number {
+  const countMeals = (servings: number): number =>
+    meals.filter((meal) => meal.servings === servings).length;
+  return meals
+    .map((meal) => meal.servings)
+    .reduce(
+      (usual, servings) => (countMeals(servings) > countMeals(usual) ? servings : usual),
+      DEFAULT_SERVINGS,
+    );
+}
