@@ -13,10 +13,15 @@ export function useJournal(): Loadable<Journal> {
   const plantQuery = useRecords(plantEntryCollection);
   const checkIns = checkInQuery.data;
   const plantEntries = plantQuery.data;
-  const journal = useMemo(
-    () => checkIns && plantEntries && { checkIns, plantEntries },
-    [checkIns, plantEntries],
-  );
+  const haveBothFailed = Boolean(checkInQuery.error && plantQuery.error);
+  const journal = useMemo(() => {
+    if (checkIns && plantEntries) return { checkIns, plantEntries };
+    // Offline with an empty cache, queued changes of one kind are all that the phone has.
+    if (haveBothFailed && (checkIns || plantEntries)) {
+      return { checkIns: checkIns ?? [], plantEntries: plantEntries ?? [] };
+    }
+    return undefined;
+  }, [checkIns, plantEntries, haveBothFailed]);
   return combineLoadables(journal, [checkInQuery, plantQuery]);
 }
 
