@@ -22,6 +22,12 @@ test("a single candidate is suggested once", () => {
   expect(selectDailySuggestions(buildCatalog(RECIPES.slice(0, 1)), "2027-01-10")).toHaveLength(1);
 });
 
+test("a side dish is not suggested", () => {
+  const catalog = buildCatalog([buildRecipe(1, "Greens", ["broccoli"], { course: "side" })]);
+
+  expect(selectDailySuggestions(catalog, "2027-01-10")).toEqual([]);
+});
+
 test.each([
   ["an avoid food", ["lentils", "broccoli", "olive oil", "sugar"]],
   ["an allergen", ["lentils", "peanut"]],

@@ -8,6 +8,8 @@ import { compareByScore, type RankedCatalog, type RankedRecipe } from "./rankedC
 
 export const SUGGESTION_COUNT = 4;
 const POOL_SIZE = 120;
+// Many imported recipes state no course.
+const MEAL_COURSES = ["breakfast", "main", null];
 const EPOCH = parseISO("2000-01-01");
 
 function isSuggestible({ recipe, assessment }: RankedRecipe): boolean {
@@ -15,7 +17,7 @@ function isSuggestible({ recipe, assessment }: RankedRecipe): boolean {
     assessment.isSuitable &&
     assessment.score !== null &&
     getScoreGroup(assessment.score) === "eat" &&
-    recipe.course !== "drink"
+    MEAL_COURSES.includes(recipe.course)
   );
 }
 

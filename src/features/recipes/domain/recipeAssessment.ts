@@ -1,4 +1,5 @@
-import type { FoodAssessment, FoodScore } from "@/features/foods/domain/types";
+import { getScoreGroup } from "@/features/foods/domain/labels";
+import type { FoodAssessment, FoodGroup, FoodScore } from "@/features/foods/domain/types";
 
 /** What one recipe means for one user. */
 export interface RecipeAssessment {
@@ -51,6 +52,11 @@ export function assessRecipe(ingredientAssessments: FoodAssessment[]): RecipeAss
     hasUnrecognizedIngredient,
     isSuitable,
   };
+}
+
+/** An allergy outranks the score. */
+export function getRecipeGroup(score: number, hasAllergyConflict: boolean): FoodGroup {
+  return hasAllergyConflict ? "avoid" : getScoreGroup(score);
 }
 
 export function listPlantSpecies({ ingredientAssessments }: RecipeAssessment): string[] {

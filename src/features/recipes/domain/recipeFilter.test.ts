@@ -70,7 +70,7 @@ test("each hidden recipe is counted once, under its most serious cause", () => {
   const catalog = buildCatalog(recipes, buildGuide({ allergies: ["peanuts"], dietType: "vegan" }));
 
   expect(formatHiddenCauses(filterRecipes(catalog, NO_FILTER).hiddenRecipes)).toBe(
-    "1 for your allergies, 1 for foods to avoid and 1 for your diet",
+    "(1 for your allergies, 1 for foods to avoid and 1 for your diet)",
   );
 });
 

@@ -55,22 +55,20 @@ export function listRecipeWarnings(
   return warnings;
 }
 
-/** "3 for foods to avoid and 1 for your diet". A recipe counts under its most serious cause. */
+/**
+ * "for your diet", or with several causes "(3 for foods to avoid and 1 for your diet)". A recipe
+ * counts under its most serious cause.
+ */
 export function formatHiddenCauses(hiddenRecipes: RankedRecipe[]): string {
-  const counts = { allergy: 0, avoid: 0, diet: 0 };
+  const allergy = { text: "for your allergies", count: 0 };
+  const avoid = { text: "for foods to avoid", count: 0 };
+  const diet = { text: "for your diet", count: 0 };
   for (const { assessment } of hiddenRecipes) {
-    if (assessment.hasAllergyConflict) counts.allergy += 1;
-    else if (assessment.hasAvoidFood) counts.avoid += 1;
-    else counts.diet += 1;
+    if (assessment.hasAllergyConflict) allergy.count += 1;
+    else if (assessment.hasAvoidFood) avoid.count += 1;
+    else diet.count += 1;
   }
-  const causes: [count: number, cause: string][] = [
-    [counts.allergy, "for your allergies"],
-    [counts.avoid, "for foods to avoid"],
-    [counts.diet, "for your diet"],
-  ];
-  return formatList(
-    causes
-      .filter(([count]) => count > 0)
-      .map(([count, cause]) => `${count.toLocaleString("en-GB")} ${cause}`),
-  );
+  const causes = [allergy, avoid, diet].filter(({ count }) => count > 0);
+  if (causes.length === 1) return causes[0]!.text;
+  return `(${formatList(causes.map(({ count, text }) => `${count.toLocaleString("en-GB")} ${text}`))})`;
 }

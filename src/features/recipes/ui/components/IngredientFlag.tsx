@@ -20,7 +20,7 @@ function selectFlag(assessment: FoodAssessment): Flag {
   if (assessment.isUnchecked) return { label: UNCHECKED_LABEL, tone: "moderate", icon: "help" };
   if (assessment.isOutsideDiet)
     return { label: "Outside your diet", tone: "neutral", icon: "close" };
-  if (!group) return { label: "No score", tone: "neutral", icon: "ellipsis-horizontal" };
+  if (!group) return { label: "No score", tone: "neutral", icon: "ellipse-outline" };
   return { label: FOOD_GROUP_LABELS[group], ...FOOD_GROUP_STYLES[group] };
 }
 

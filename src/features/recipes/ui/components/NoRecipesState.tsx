@@ -27,7 +27,7 @@ export function NoRecipesState({
       <EmptyState
         illustration={potIllustration}
         title={`${formatCount(hiddenRecipes.length, "recipe is", "recipes are")} hidden`}
-        message={`We hid ${formatHiddenCauses(hiddenRecipes)}.`}
+        message={`We hid every match ${formatHiddenCauses(hiddenRecipes)}.`}
         action={{ label: "Show hidden recipes", onPress: () => onChange({ isShowingAll: true }) }}
       />
     );

@@ -11,6 +11,7 @@ import { FavouriteButton } from "./FavouriteButton";
 import { RecipeImage } from "./RecipeImage";
 import { RecipeWarningBadges } from "./RecipeWarnings";
 import type { RankedRecipe } from "../../domain/rankedCatalog";
+import { getRecipeGroup } from "../../domain/recipeAssessment";
 import { formatCuisineAndDuration } from "../../domain/recipeText";
 import { listRecipeWarnings } from "../../domain/recipeWarnings";
 
@@ -39,7 +40,10 @@ export const RecipeCard = memo(function RecipeCard({
         </View>
         {assessment.score !== null && (
           <View className="absolute left-2.5 top-2.5">
-            <FoodScoreBadge score={assessment.score} />
+            <FoodScoreBadge
+              score={assessment.score}
+              group={getRecipeGroup(assessment.score, assessment.hasAllergyConflict)}
+            />
           </View>
         )}
       </Card>

@@ -31,7 +31,7 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
       </Text>
       {hiddenRecipes.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {hiddenText}: {formatHiddenCauses(hiddenRecipes)}
+          {hiddenText} {formatHiddenCauses(hiddenRecipes)}
         </Text>
       )}
       {uncheckedCount > 0 && (
