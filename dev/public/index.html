@@ -29,6 +29,12 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout on a phone. Without one, FlashList measures each row as 0
+         points high and mounts them all. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
