@@ -13,7 +13,7 @@ from innerleaf.lab.schemas import LabReport
 from innerleaf.reports.scoring import ScoreKey
 
 SAMPLE_FOODS_PATH = Path(__file__).with_name("sample_foods.toml")
-SCORE_RANGE_BY_GROUP = {"eat": (7.0, 9.4), "moderate": (4.2, 6.9), "avoid": (1.0, 3.9)}
+SCORE_RANGE_BY_GROUP = {"eat": (7.0, 8.7), "moderate": (4.2, 6.9), "avoid": (1.0, 3.9)}
 FIXED_FOOD_SCORES = {
     "garlic": 2.4,
     "sugar": 3.1,
@@ -24,7 +24,10 @@ FIXED_FOOD_SCORES = {
     "tomato": 7.8,
     "lemon": 7.6,
     "lentils": 9.6,
+    "blueberry": 9.4,
     "broccoli": 9.1,
+    "kiwi": 8.9,
+    "avocado": 8.8,
     "olive oil": 8.4,
     "rapeseed oil": 6.6,
     "black pepper": 7.0,

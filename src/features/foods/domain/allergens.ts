@@ -16,7 +16,10 @@ export function listAllergens({
   ignoredSpans,
   isUnrecognized,
 }: ParsedText): Allergen[] {
-  const allergens = mentions.flatMap(listMentionAllergens);
+  const allergens: Allergen[] = [];
+  for (const mention of mentions) {
+    for (const allergen of listMentionAllergens(mention)) allergens.push(allergen);
+  }
   if (!isUnrecognized) return allergens;
   const knownSpans = [...mentions, ...ignoredSpans];
   const namedAllergens = ALLERGEN_PHRASES.findAll(words)

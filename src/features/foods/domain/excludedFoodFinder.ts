@@ -35,27 +35,32 @@ export function isKnownExcludedFood(name: string, reference: IngredientReference
   );
 }
 
-/** `components` are the entries that `text` names, with their base foods at every depth. */
-type TextPredicate = (text: ParsedText, components: Ingredient[], allergens: Allergen[]) => boolean;
-
-function createKnownFoodPredicate(name: string, reference: IngredientReference): TextPredicate {
-  const { words, mentions } = parseIngredientText(name, reference);
-  const excludedAllergens = ALLERGEN_PHRASES.get(words) ?? [];
-  const excludedIngredients = new Set(mentions.map(({ ingredient }) => ingredient));
-  const isFamilyMember = FAMILIES_BY_KEY.get(toPhraseKey(name));
-  return (_text, components, allergens) =>
-    excludedAllergens.some((allergen) => allergens.includes(allergen)) ||
-    components.some(
-      (component) => excludedIngredients.has(component) || isFamilyMember?.(component),
-    );
+interface ExcludedFood {
+  name: string;
+  /** The allergens that `name` stands for, as "shellfish" does. */
+  allergens: Allergen[];
+  isIngredient: IngredientPredicate;
+  /** The exact words of a food that the reference lacks. */
+  phrase?: PhraseIndex<true>;
 }
 
-function createUnknownFoodPredicate(name: string): TextPredicate {
+function buildExcludedFood(name: string, reference: IngredientReference): ExcludedFood {
+  const { words, mentions } = parseIngredientText(name, reference);
+  if (isKnownExcludedFood(name, reference)) {
+    const isFamilyMember = FAMILIES_BY_KEY.get(toPhraseKey(name));
+    const namedIngredient = mentions[0]?.ingredient;
+    return {
+      name,
+      allergens: ALLERGEN_PHRASES.get(words) ?? [],
+      isIngredient: (ingredient) =>
+        ingredient === namedIngredient || isFamilyMember?.(ingredient) === true,
+    };
+  }
   const phrase = new PhraseIndex<true>();
-  phrase.set(splitWords(name), true);
-  return ({ words }, components) =>
-    phrase.findAll(words).some(({ end }) => !isAbsenceWord(words, end)) ||
-    components.some((component) => phrase.findAll(splitWords(component.name)).length > 0);
+  phrase.set(words, true);
+  const isIngredient: IngredientPredicate = (ingredient) =>
+    phrase.findAll(splitWords(ingredient.name)).length > 0;
+  return { name, allergens: [], isIngredient, phrase };
 }
 
 /** Returns a function that names the excluded foods in a text that has the given allergens. */
@@ -65,20 +70,20 @@ export function createExcludedFoodFinder(
 ): (text: ParsedText, allergens: Allergen[]) => string[] {
   const excludedFoods = names
     .flatMap((name) => splitFoodNames(name, reference))
-    .map((name) => ({
-      name,
-      isInText: isKnownExcludedFood(name, reference)
-        ? createKnownFoodPredicate(name, reference)
-        : createUnknownFoodPredicate(name),
-    }));
+    .map((name) => buildExcludedFood(name, reference));
 
-  return (text, allergens) => {
-    if (excludedFoods.length === 0) return [];
-    const components = text.mentions.flatMap(({ ingredient }) =>
-      reference.listComponents(ingredient),
+  function isInText(
+    food: ExcludedFood,
+    { words, mentions }: ParsedText,
+    allergens: Allergen[],
+  ): boolean {
+    return (
+      mentions.some(({ ingredient }) => reference.hasComponent(ingredient, food.isIngredient)) ||
+      food.allergens.some((allergen) => allergens.includes(allergen)) ||
+      (food.phrase?.findAll(words).some(({ end }) => !isAbsenceWord(words, end)) ?? false)
     );
-    return excludedFoods
-      .filter(({ isInText }) => isInText(text, components, allergens))
-      .map(({ name }) => name);
-  };
+  }
+
+  return (text, allergens) =>
+    excludedFoods.filter((food) => isInText(food, text, allergens)).map(({ name }) => name);
 }

@@ -1,4 +1,5 @@
 import { listAllergens } from "./allergens";
+import { addDistinct } from "./arrays";
 import { createExcludedFoodFinder } from "./excludedFoodFinder";
 import type { Mention, ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
@@ -14,10 +15,6 @@ import type {
 
 export function hasAllergies({ allergies, excludedFoods }: DietaryRestrictions): boolean {
   return allergies.length > 0 || excludedFoods.length > 0;
-}
-
-function addDistinct<Item>(items: Item[], item: Item): void {
-  if (!items.includes(item)) items.push(item);
 }
 
 function suitsDiet({ ingredient, claims }: Mention, dietType: DietType): boolean {
@@ -51,7 +48,7 @@ export function createFoodAssessor(
     const allergyConflicts: string[] = [];
     let isOutsideDiet = false;
 
-    for (const name of [text, ...otherNames]) {
+    for (const name of [text].concat(otherNames)) {
       for (const mention of name.mentions) {
         if (dietType && !suitsDiet(mention, dietType)) isOutsideDiet = true;
         if (mention.claims.length > 0) continue;

@@ -154,6 +154,7 @@ describe("unrecognized text", () => {
 
   test.each([
     "1½ cups (200g) finely chopped onions",
+    " spring  onion ",
     "gluten-free pasta",
     "peanut-free dark chocolate",
     "a sprinkle of salt",

@@ -55,9 +55,12 @@ export function createFoodGuide(
   function assessText(text: string): FoodAssessment {
     const parsedText = parseIngredientText(text, reference);
     const labPhrases = labFoods.findLabPhrases(parsedText);
-    const otherNames = labPhrases
-      .flatMap(({ value }) => value)
-      .flatMap((food) => [parseIngredientText(food.name, reference), ...parseKnownAliases(food)]);
+    const otherNames: ParsedText[] = [];
+    for (const phrase of labPhrases) {
+      for (const food of phrase.value) {
+        otherNames.push(parseIngredientText(food.name, reference), ...parseKnownAliases(food));
+      }
+    }
     return assess(parsedText, otherNames, labFoods.matchFoods(parsedText, labPhrases));
   }
 

@@ -64,6 +64,7 @@ describe("words that name a food without being one", () => {
     ["Parmigiano-Reggiano cheese", ["parmesan"]],
     ["walnut-sized piece of butter", ["butter"]],
     ["peanut-free", []],
+    ["no-sugar peanut butter", ["peanut"]],
     ["sugar-free coconut milk", ["coconut"]],
     ["eggs free range", ["egg"]],
     ["vegan butter", []],

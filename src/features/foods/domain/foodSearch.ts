@@ -5,7 +5,7 @@ interface NamedFood {
   aliases: string[];
 }
 
-const ALIAS_DISTANCE = 0.5;
+const ALIAS_DISTANCE = 1.5;
 // These end compound words, so that "berries" finds blueberries while "rice" does not find liquorice.
 const COMPOUND_HEADS = new Set(splitWords("berry corn currant fish fruit melon milk nut pea seed"));
 

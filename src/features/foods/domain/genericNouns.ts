@@ -13,12 +13,12 @@ function isGenericNoun(
   previous: Ingredient,
   reference: IngredientReference,
 ): boolean {
-  const components = reference.listComponents(previous);
   const word = getLength(match) === 1 ? (words[match.start] ?? "") : "";
   if (CUT_WORDS.has(word)) return ["Meat", "Fish and seafood"].includes(previous.category);
-  if (PEPPER_WORDS.has(word)) return components.some(({ name }) => name === "chilli");
+  if (PEPPER_WORDS.has(word))
+    return reference.hasComponent(previous, ({ name }) => name === "chilli");
   return (
-    components.includes(match.value) &&
+    reference.hasComponent(previous, (component) => component === match.value) &&
     match.value.allergens.every((allergen) => previous.allergens.includes(allergen))
   );
 }

@@ -44,12 +44,12 @@ function isGarlicUnit(words: string[], { start, end }: Span): boolean {
   return garlicIndex < start && end - start === 1 && !CONJUNCTIONS.has(words[start - 1] ?? "");
 }
 
-/** The span in which `match` names no ingredient: "sugar-free", "walnut-sized", a garlic clove. */
+/** The span in which `match` names no ingredient: "sugar-free", "no-salt", "walnut-sized". */
 function findIgnoredSpan(words: string[], match: Span): Span | undefined {
   if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(words[match.end] ?? "")) {
     return { start: match.start, end: match.end + 1 };
   }
-  return isGarlicUnit(words, match) ? match : undefined;
+  return words[match.start - 1] === "no" || isGarlicUnit(words, match) ? match : undefined;
 }
 
 /** The claims that are not part of a known phrase, as that in "gluten-free pasta" is. */

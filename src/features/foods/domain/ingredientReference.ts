@@ -21,14 +21,18 @@ export class IngredientReference {
   }
 
   listBaseFoods(ingredient: Ingredient): Ingredient[] {
-    return ingredient.baseFoods.flatMap((name) => this.ingredientsByName.get(name) ?? []);
+    return ingredient.baseFoods
+      .map((name) => this.ingredientsByName.get(name))
+      .filter((base) => base !== undefined);
   }
 
-  /** The entry itself and its base foods at every depth: spaghetti, pasta, wheat. */
-  listComponents(ingredient: Ingredient): Ingredient[] {
-    return [
-      ingredient,
-      ...this.listBaseFoods(ingredient).flatMap((base) => this.listComponents(base)),
-    ];
+  /** Tests the entry itself and its base foods at every depth: spaghetti, pasta, wheat. */
+  hasComponent(ingredient: Ingredient, isMatch: (component: Ingredient) => boolean): boolean {
+    if (isMatch(ingredient)) return true;
+    for (const name of ingredient.baseFoods) {
+      const base = this.ingredientsByName.get(name);
+      if (base && this.hasComponent(base, isMatch)) return true;
+    }
+    return false;
   }
 }

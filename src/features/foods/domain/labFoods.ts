@@ -1,3 +1,4 @@
+import { addDistinct } from "./arrays";
 import { contradictsClaims, type DietaryClaim } from "./dietaryClaims";
 import { isAbsenceWord, type Mention, type ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
@@ -53,9 +54,9 @@ export class LabFoods {
     for (const words of listWordOrders(name)) {
       const ingredient = this.reference.phrases.get(words);
       if (ingredient) {
-        foodsByIngredient.set(ingredient, [...(foodsByIngredient.get(ingredient) ?? []), food]);
+        foodsByIngredient.set(ingredient, (foodsByIngredient.get(ingredient) ?? []).concat(food));
       } else {
-        this.labPhrases.set(words, [...(this.labPhrases.get(words) ?? []), food]);
+        this.labPhrases.set(words, (this.labPhrases.get(words) ?? []).concat(food));
       }
     }
   }
@@ -85,15 +86,16 @@ export class LabFoods {
 
   /** The distinct lab foods that a text names or is made from. */
   matchFoods(parsedText: ParsedText, labPhrases = this.findLabPhrases(parsedText)): FoodScore[] {
-    const foods = new Set<FoodScore>();
-    const isInLabPhrase = (mention: Mention): boolean =>
-      labPhrases.some((phrase) => isInside(mention, phrase));
+    const foods: FoodScore[] = [];
     for (const mention of parsedText.mentions) {
-      if (isInLabPhrase(mention)) continue;
-      for (const food of this.resolveFoods(mention.ingredient, mention.claims)) foods.add(food);
+      if (labPhrases.some((phrase) => isInside(mention, phrase))) continue;
+      for (const food of this.resolveFoods(mention.ingredient, mention.claims))
+        addDistinct(foods, food);
     }
-    for (const { value } of labPhrases) value.forEach((food) => foods.add(food));
-    return [...foods];
+    for (const phrase of labPhrases) {
+      for (const food of phrase.value) addDistinct(foods, food);
+    }
+    return foods;
   }
 
   /** A lab name outranks a lab alias, and both outrank base foods. "Vegan pesto" skips Parmesan. */

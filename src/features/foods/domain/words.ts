@@ -1,7 +1,7 @@
 /** Stands for punctuation that ends a phrase, so that "almonds, milk" is not almond milk. */
 export const SEPARATOR = ",";
 
-const PLAIN_TEXT = /^[a-z]+(?: [a-z]+)*$/;
+const PLAIN_WORD = /^[a-z]+$/i;
 // Combining accents, soft hyphens, zero-width spaces and apostrophes do not end a word.
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u00ad\u200b'’`]/g;
 const UNDECOMPOSED_LETTERS: Record<string, string> = {
@@ -17,7 +17,8 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = {
 };
 // Letters of every script, and emoji, are words, so that text in them counts as unrecognized.
 const TOKEN = /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u2c00-\ufdff]+|\d+|[,;:()[\]/&+\n]/g;
-const SEPARATORS = /^[,;:()[\]/&+\n]$/;
+const SEPARATORS = new Set(",;:()[]/&+\n");
+const INFLECTED_ENDINGS = new Set("sey");
 const IRREGULAR_STEMS = new Map([
   ["leaves", "leaf"],
   ["halves", "half"],
@@ -37,8 +38,8 @@ function foldText(text: string): string {
 
 /** Gives a singular and its plural the same form: "berry" and "berries" are both "berri". */
 function computeStem(token: string): string {
-  if (SEPARATORS.test(token)) return SEPARATOR;
-  if (DISTINCT_PLURALS.has(token)) return token;
+  if (SEPARATORS.has(token)) return SEPARATOR;
+  if (!INFLECTED_ENDINGS.has(token.slice(-1)) || DISTINCT_PLURALS.has(token)) return token;
   return (
     IRREGULAR_STEMS.get(token) ??
     token
@@ -48,30 +49,34 @@ function computeStem(token: string): string {
   );
 }
 
-const stemsByToken = new Map<string, string>();
-
-function getStem(token: string): string {
-  let stem = stemsByToken.get(token);
-  if (stem === undefined) {
-    stem = computeStem(token);
-    stemsByToken.set(token, stem);
-  }
-  return stem;
+/** `chunk` holds no space. */
+function splitChunk(chunk: string): string[] {
+  const tokens = PLAIN_WORD.test(chunk) ? [chunk.toLowerCase()] : foldText(chunk).match(TOKEN);
+  return (tokens ?? []).map(computeStem);
 }
+
+// Regular expressions are slow on Hermes, and most chunks occur in many names.
+const wordsByChunk = new Map<string, string[]>();
 
 /** Splits text into stems and separators. Case, accents, plurals and other punctuation are lost. */
 export function splitWords(text: string): string[] {
-  const lowerCaseText = text.toLowerCase();
-  // Most names are plain, and split is several times faster than the general path on Hermes.
-  const tokens = PLAIN_TEXT.test(lowerCaseText)
-    ? lowerCaseText.split(" ")
-    : (foldText(text).match(TOKEN) ?? []);
-  return tokens.map(getStem);
+  const words: string[] = [];
+  for (const chunk of text.split(" ")) {
+    let chunkWords = wordsByChunk.get(chunk);
+    if (!chunkWords) {
+      chunkWords = splitChunk(chunk);
+      wordsByChunk.set(chunk, chunkWords);
+    }
+    for (const word of chunkWords) words.push(word);
+  }
+  return words;
 }
 
 /** After another word, "peppers" is an ordinary plural: "red peppers" is "red pepper". */
 export function joinWords(words: string[]): string {
-  return words.join(" ").replace(" peppers", " pepper");
+  if (words.length === 1) return words[0]!;
+  const key = words.join(" ");
+  return words.includes("peppers") ? key.replace(" peppers", " pepper") : key;
 }
 
 /** Equal for two spellings of one name, such as "Jalapeños" and "jalapeno". */
