@@ -42,17 +42,20 @@ def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") ->
     configured = {name: value or "" for name, value in file_values.items()} | dict(os.environ)
     port_offset = int(configured["PORT_OFFSET"]) + profile.port_offset
     api_port, metro_port, inbox_port = 8000 + port_offset, 8081 + port_offset, 8025 + port_offset
+    relay_port = 8088 + port_offset
     derived = {
         "API_PORT": str(api_port),
         "METRO_PORT": str(metro_port),
         "INBOX_PORT": str(inbox_port),
         "SMTP_PORT": str(2525 + port_offset),
-        "PUSH_RELAY_URL": f"http://127.0.0.1:{inbox_port}",
+        "RELAY_PORT": str(relay_port),
+        "PUSH_RELAY_URL": f"http://127.0.0.1:{relay_port}",
         "CORS_ORIGINS": f"http://localhost:{metro_port},http://127.0.0.1:{metro_port}",
         "MEDIA_DIR": str(REPOSITORY_ROOT / ".cache" / f"media-{profile_name}"),
         "ILLUSTRATION_DIR": str(REPOSITORY_ROOT / "node_modules/@lobehub/fluent-emoji-3d/assets"),
         "EXPO_PUBLIC_API_URL": f"http://{api_host}:{api_port}",
         "EXPO_PUBLIC_INBOX_URL": f"http://{api_host}:{inbox_port}",
+        "EXPO_PUBLIC_RELAY_URL": f"http://{api_host}:{relay_port}",
     }
     if profile.redis_database is None:
         return derived | configured

@@ -1,4 +1,4 @@
-"""Starts the API, the stand-ins and Metro. `npm run dev` and the browser tests run this."""
+"""Starts the API, the worker, the stand-ins and Metro, for `npm run dev` and browser tests."""
 
 import os
 import signal
@@ -18,7 +18,11 @@ from dev.processes import run_process
 from dev.sample_accounts import SAMPLE_PASSWORD, UNLINKED_KIT_CODES, SampleState, get_sample_email
 
 BIN_DIRECTORY = Path(sys.executable).parent
-PORT_SETTINGS = ["API_PORT", "METRO_PORT", "INBOX_PORT", "SMTP_PORT"]
+PORT_SETTINGS = ["API_PORT", "METRO_PORT", "INBOX_PORT", "RELAY_PORT", "SMTP_PORT"]
+WORKER_COMMAND = [
+    *(str(BIN_DIRECTORY / "celery"), "--app", "innerleaf.worker", "--quiet"),
+    *("worker", "--pool", "solo", "--beat", "--without-mingle", "--without-gossip"),
+]
 
 
 def find_lan_address() -> str:
@@ -71,8 +75,11 @@ def run_stack(profile: str = "dev", lan: bool = False) -> None:
     require_free_ports(environment)
     prepare_storage(environment, recreate=profile != "dev")
 
-    api_command = build_uvicorn_command(
-        "innerleaf.main:create_app", "0.0.0.0" if lan else "127.0.0.1", environment["API_PORT"]
+    host = "0.0.0.0" if lan else "127.0.0.1"
+    api_command = build_uvicorn_command("innerleaf.main:create_app", host, environment["API_PORT"])
+    api_command += ["--reload", "--reload-dir", "src"]
+    relay_command = build_uvicorn_command(
+        "dev.fake_relay:create_relay_app", host, environment["RELAY_PORT"]
     )
     # The inbox hands out sign-in codes, so it stays on loopback even with --lan.
     inbox_command = build_uvicorn_command(
@@ -87,7 +94,7 @@ def run_stack(profile: str = "dev", lan: bool = False) -> None:
     for signal_number in (signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, signal.default_int_handler)
     with suppress(KeyboardInterrupt), ExitStack() as processes:
-        for command in ([*api_command, "--reload", "--reload-dir", "src"], inbox_command):
+        for command in (api_command, WORKER_COMMAND, inbox_command, relay_command):
             processes.enter_context(run_process(command, environment))
         processes.enter_context(
             run_process(metro_command, metro_environment | environment, REPOSITORY_ROOT / "dev")

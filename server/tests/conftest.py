@@ -25,6 +25,10 @@ class SignedInUser:
     email: str
     headers: dict[str, str]
 
+    @property
+    def token(self) -> str:
+        return self.headers["Authorization"].removeprefix("Bearer ")
+
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):

@@ -81,3 +81,8 @@ def publish_sample_report(client, code: str) -> str:
         f"/v1/lab/reports/{report_id}", json=body, headers=build_lab_headers(client)
     ).raise_for_status()
     return report_id
+
+
+def register_push_token(client, user, token: str = "device-token", platform: str = "ios") -> None:
+    body = {"token": token, "platform": platform}
+    client.put("/v1/me/push-token", json=body, headers=user.headers).raise_for_status()

@@ -14,6 +14,7 @@ from innerleaf.errors import (
     UnauthorizedError,
     describe_errors,
 )
+from innerleaf.events.router import router as events_router
 from innerleaf.favourites.router import router as favourites_router
 from innerleaf.health.router import router as health_router
 from innerleaf.journal.router import router as journal_router
@@ -21,6 +22,7 @@ from innerleaf.kits.router import router as kits_router
 from innerleaf.lab.router import router as lab_router
 from innerleaf.meal_plan.router import router as meal_plan_router
 from innerleaf.media.router import router as media_router
+from innerleaf.notifications.router import router as notifications_router
 from innerleaf.questionnaires.router import router as questionnaires_router
 from innerleaf.recipes.admin_router import router as recipes_admin_router
 from innerleaf.recipes.router import router as recipes_router
@@ -33,12 +35,14 @@ V1_ROUTERS = [
     account_router,
     auth_router,
     catalog_router,
+    events_router,
     favourites_router,
     journal_router,
     kits_router,
     lab_router,
     meal_plan_router,
     media_router,
+    notifications_router,
     questionnaires_router,
     recipes_admin_router,
     recipes_router,

@@ -1,5 +1,6 @@
 """The ASGI application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,6 +11,7 @@ from redis.asyncio import Redis
 from innerleaf.api import build_api
 from innerleaf.auth.ip_limit import IpRateLimiter
 from innerleaf.database import Database
+from innerleaf.events.hub import EventHub
 from innerleaf.recipes.index import RecipeIndexCache
 from innerleaf.request_logging import RequestContextMiddleware, configure_logging
 from innerleaf.settings import Settings
@@ -28,7 +30,11 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     )
     app.state.ip_rate_limiter = IpRateLimiter(settings, app.state.redis)
     app.state.recipe_index_cache = RecipeIndexCache()
+    app.state.event_hub = EventHub(app.state.redis)
+    subscription = asyncio.create_task(app.state.event_hub.maintain_subscription())
     yield
+    subscription.cancel()
+    await asyncio.wait([subscription])
     await app.state.redis.aclose()
     await app.state.database.engine.dispose()
 

@@ -21,6 +21,13 @@ class StorageSettings(BaseSettings):
     illustration_dir: Path | None = None
 
 
+class WorkerSettings(StorageSettings):
+    redis_url: str
+    push_relay_url: str
+    ios_bundle_id: str = "app.innerleaf"
+    notification_sweep_seconds: float = Field(default=30, gt=0)
+
+
 class Settings(StorageSettings):
     redis_url: str
     jwt_secret: Secret
@@ -32,7 +39,6 @@ class Settings(StorageSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str
-    push_relay_url: str | None = None
     cors_origins: Annotated[list[str], NoDecode] = []
     sign_in_ip_limit: str = "120/minute"
 

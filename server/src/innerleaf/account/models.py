@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text, func
+from sqlalchemy import ForeignKey, Text, func, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -42,3 +42,6 @@ class User(Base):
     @property
     def has_password(self) -> bool:
         return self.password_hash is not None
+
+
+CLEAR_PUSH_TOKEN = update(User).values(push_token=None, push_platform=None, push_session_id=None)

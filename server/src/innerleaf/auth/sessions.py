@@ -9,7 +9,7 @@ import jwt
 from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from innerleaf.account.models import User
+from innerleaf.account.models import CLEAR_PUSH_TOKEN, User
 from innerleaf.auth.models import AuthSession
 from innerleaf.errors import UnauthorizedError
 from innerleaf.settings import Settings
@@ -80,10 +80,8 @@ async def revoke_sessions(
     is_revoked = (AuthSession.user_id == user_id) & condition
     # The user is locked before the sessions, in the same order as in account deletion.
     await session.execute(
-        update(User)
-        .where(
+        CLEAR_PUSH_TOKEN.where(
             User.id == user_id, User.push_session_id.in_(select(AuthSession.id).where(is_revoked))
         )
-        .values(push_token=None, push_platform=None, push_session_id=None)
     )
     await session.execute(delete(AuthSession).where(is_revoked))

@@ -9,6 +9,8 @@ from fastapi import BackgroundTasks, Depends, Request
 from redis import RedisError
 from redis.asyncio import Redis
 
+CHANNEL_PREFIX = "events:"
+
 logger = structlog.get_logger()
 
 
@@ -24,7 +26,7 @@ class Resource(StrEnum):
 
 
 def get_channel_name(user_id: UUID) -> str:
-    return f"events:{user_id}"
+    return f"{CHANNEL_PREFIX}{user_id}"
 
 
 class EventPublisher:

@@ -1,9 +1,10 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, BackgroundTasks, Depends
 
 from innerleaf.auth.dependencies import require_lab_key
 from innerleaf.database import Session
 from innerleaf.errors import describe_errors
 from innerleaf.events.publisher import Publisher, Resource
+from innerleaf.job_queue import enqueue_notification_delivery
 from innerleaf.kits.codes import KitCode
 from innerleaf.kits.errors import KitNotFoundError
 from innerleaf.lab import service
@@ -16,6 +17,7 @@ from innerleaf.lab.schemas import (
     LabReport,
 )
 from innerleaf.reports.schemas import ReportId
+from innerleaf.settings import AppSettings
 
 MAX_REPORT_BYTES = 5 * 1024 * 1024
 
@@ -54,8 +56,14 @@ async def update_kit_status(
     ),
 )
 async def publish_report(
-    report_id: ReportId, report: LabReport, session: Session, publisher: Publisher
+    report_id: ReportId,
+    report: LabReport,
+    session: Session,
+    publisher: Publisher,
+    settings: AppSettings,
+    background_tasks: BackgroundTasks,
 ) -> None:
     """Store the report whole. Sending the same id again replaces it."""
     user_id = await service.publish_report(session, report_id, report)
     publisher.publish_change(user_id, Resource.KITS, Resource.REPORTS)
+    background_tasks.add_task(enqueue_notification_delivery, settings.redis_url)

@@ -10,6 +10,7 @@ from innerleaf.kits.errors import KitNotFoundError
 from innerleaf.kits.models import Kit, KitStatus
 from innerleaf.lab.errors import KitNotLinkedError, KitRetiredError, ReportConflictError
 from innerleaf.lab.schemas import KitStatusUpdate, LabKit, LabReport, LabScore
+from innerleaf.notifications.service import add_pending_notification
 from innerleaf.questionnaires.models import Questionnaire
 from innerleaf.reports.models import Report
 from innerleaf.reports.schemas import Score
@@ -106,4 +107,6 @@ async def publish_report(session: AsyncSession, report_id: str, report: LabRepor
         raise ReportConflictError(f"Report {report_id!r} belongs to another kit.")
     kit.advance_status(KitStatus.REPORT_READY)
     kit.failure_reason = None
+    if existing_id is None:
+        await add_pending_notification(session, kit.user_id, report_id)
     return kit.user_id
