@@ -1,4 +1,5 @@
 import { registerApp } from "@/registerApp";
+import { createDevicePushGateway } from "@/shared/services/devicePushGateway";
 import { createDeviceServices } from "@/shared/services/deviceServices";
 
-registerApp(createDeviceServices());
+registerApp({ ...createDeviceServices(), pushGateway: createDevicePushGateway() });

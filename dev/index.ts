@@ -5,10 +5,15 @@ import { Platform } from "react-native";
 import { browserFileSharer } from "./fakes/browserFileSharer";
 import { browserPdfExporter } from "./fakes/browserPdfExporter";
 import { createFakeServices } from "./fakes/fakeServices";
+import { mountNotificationBanner } from "./push/mountNotificationBanner";
+import { PreviewPushGateway } from "./push/previewPushGateway";
 
 const browserServices =
   Platform.OS === "web"
     ? { ...createFakeServices(), fileSharer: browserFileSharer, pdfExporter: browserPdfExporter }
     : {};
 
-registerApp({ ...createDeviceServices(), ...browserServices });
+const pushGateway = new PreviewPushGateway();
+
+mountNotificationBanner(pushGateway);
+registerApp({ ...createDeviceServices(), ...browserServices, pushGateway });

@@ -3,6 +3,7 @@ import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { ingredientRoutes } from "./routes/ingredients";
 import { kitRoutes } from "./routes/kits";
+import { pushTokenRoutes } from "./routes/pushToken";
 import { recipeRoutes } from "./routes/recipes";
 import { questionnaireRoutes } from "./routes/questionnaires";
 import { reportRoutes } from "./routes/reports";
@@ -16,6 +17,7 @@ const ROUTES: Route[] = [
   ...authRoutes,
   ...ingredientRoutes,
   ...kitRoutes,
+  ...pushTokenRoutes,
   ...questionnaireRoutes,
   ...recipeRoutes,
   ...reportRoutes,

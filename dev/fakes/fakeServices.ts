@@ -2,13 +2,15 @@ import type { Services } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { FakeFileSharer } from "./fakeFileSharer";
+import { FakePushGateway } from "./fakePushGateway";
 import { FakePdfExporter } from "./fakePdfExporter";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { fakeBarcodeScanner } from "./fakeBarcodeScanner";
 
 /** Stand-ins for the device facilities that neither a browser nor Jest has. */
-export function createFakeServices(): Omit<Services, "config" | "fetch"> {
+export function createFakeServices(): Omit<Services, "config" | "fetch" | "createWebSocket"> {
   return {
+    pushGateway: new FakePushGateway(),
     tokenStorage: AsyncStorage,
     fileStorage: AsyncStorage,
     barcodeScanner: fakeBarcodeScanner,

@@ -7,6 +7,7 @@ import { act, renderRouter } from "expo-router/testing-library";
 import { FakeServer } from "../fake-server/fakeServer";
 import { addAccount, type FakeAccount } from "../fake-server/state";
 import { createFakeServices } from "../fakes/fakeServices";
+import { FakeWebSocket } from "../fakes/fakeWebSocket";
 
 configure({ asyncUtilTimeout: 5_000 });
 
@@ -30,6 +31,7 @@ export async function renderApp({ server, account, url = "/", ...options }: Rend
     ...createFakeServices(),
     config: { apiUrl: "https://api.example.org", websiteUrl: "https://example.org" },
     fetch: server.fetch,
+    createWebSocket: (socketUrl) => new FakeWebSocket(socketUrl),
     ...options.services,
   };
   if (account) {

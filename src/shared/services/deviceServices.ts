@@ -7,10 +7,12 @@ import { devicePdfExporter } from "./devicePdfExporter";
 import { secureTokenStorage } from "./secureTokenStorage";
 import type { Services } from "./services";
 
-export function createDeviceServices(): Services {
+/** Omits push, because importing expo-notifications throws in Expo Go on Android. */
+export function createDeviceServices(): Omit<Services, "pushGateway"> {
   return {
     config: readConfig(),
     fetch: (request) => fetch(request),
+    createWebSocket: (url) => new WebSocket(url),
     tokenStorage: secureTokenStorage,
     fileStorage: deviceFileStorage,
     barcodeScanner: cameraBarcodeScanner,

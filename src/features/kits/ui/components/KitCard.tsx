@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PushActiveNote } from "@/features/notifications/ui/components/PushActiveNote";
 import { countDaysBetween } from "@/shared/format/dates";
 import { formatCount } from "@/shared/format/text";
 import { Badge } from "@/shared/ui/Badge";
@@ -97,6 +98,7 @@ export function KitCard({ kit }: { kit: Kit }): ReactNode {
           <IllustrationTile source={selectIllustration(kit, today)} size={64} isRound />
         )}
       </View>
+      {expectedDate !== null && <PushActiveNote />}
       {expectedDate !== null && !kit.questionnaireSubmitted && (
         <Badge label="The lab needs your questionnaire" tone="moderate" className="self-start" />
       )}

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { useShouldOfferPush } from "@/features/notifications/application/pushQueries";
+import { PUSH_OFFER_TITLE, PushOffer } from "@/features/notifications/ui/components/PushOffer";
 import { isRetryableError } from "@/shared/api/apiError";
 import { ErrorBanner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
@@ -15,16 +17,26 @@ export function MarkAsSentSheet({ kit, onClose }: { kit: Kit; onClose: () => voi
   const today = useToday();
   const [sentOn, setSentOn] = useState(today);
   const { mutate: markSent, error, isPending } = useMarkKitSent(kit.code);
+  const shouldOfferPush = useShouldOfferPush();
+  const [isOfferingPush, setIsOfferingPush] = useState(false);
 
   function confirmDate(): void {
     markSent(sentOn, {
       onSuccess() {
         playSuccessHaptic();
-        onClose();
+        if (shouldOfferPush) setIsOfferingPush(true);
+        else onClose();
       },
     });
   }
 
+  if (isOfferingPush) {
+    return (
+      <Sheet title={PUSH_OFFER_TITLE} onClose={onClose}>
+        <PushOffer onClose={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Mark as sent" onClose={onClose}>
       <DateField

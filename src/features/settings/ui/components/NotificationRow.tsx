@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { useUpdateProfile } from "@/features/account/application/profileQueries";
+import { PushPermissionNotice } from "@/features/notifications/ui/components/PushPermissionNotice";
 import { getErrorMessage } from "@/shared/api/errorMessages";
 import { Row } from "@/shared/ui/Row";
 import { Switch } from "@/shared/ui/Switch";
@@ -22,7 +24,7 @@ export function NotificationRow({ isEnabled }: { isEnabled: boolean }): ReactNod
   }
 
   return (
-    <Row
+    <View><Row
       title={TITLE}
       subtitle="When a report is ready"
       leading={<RowIcon name="notifications-outline" />}
@@ -34,5 +36,6 @@ export function NotificationRow({ isEnabled }: { isEnabled: boolean }): ReactNod
         />
       }
     />
+{isEnabled && <PushPermissionNotice />}</View>
   );
 }

@@ -3,7 +3,19 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useSession } from "@/features/auth/application/sessionStore";
+import { usePushTokenSync } from "@/features/notifications/application/usePushTokenSync";
 import { AccountScopeContext } from "@/shared/account/accountScope";
+import { useLiveUpdates } from "@/shared/events/useLiveUpdates";
+
+import { useNotificationTaps } from "../../application/useNotificationTaps";
+
+/** A component of its own, so that its queries do not re-render the navigator. */
+function AccountSubscriptions(): ReactNode {
+  useLiveUpdates();
+  usePushTokenSync();
+  useNotificationTaps();
+  return null;
+}
 
 import { OfflinePrefetch } from "../components/OfflinePrefetch";
 
@@ -15,6 +27,7 @@ export function AccountLayout(): ReactNode {
       <QueryClientProvider client={scope.queryClient}>
         <Stack screenOptions={{ headerShown: false }} />
         <OfflinePrefetch />
+        <AccountSubscriptions />
       </QueryClientProvider>
     </AccountScopeContext>
   );
