@@ -1,11 +1,11 @@
 import type { Services } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { FakeFileSharer } from "./fakeFileSharer";
-import { FakePushGateway } from "./fakePushGateway";
-import { FakePdfExporter } from "./fakePdfExporter";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { fakeBarcodeScanner } from "./fakeBarcodeScanner";
+import { FakeFileSharer } from "./fakeFileSharer";
+import { FakePdfExporter } from "./fakePdfExporter";
+import { FakePushGateway } from "./fakePushGateway";
 
 /** Stand-ins for the device facilities that neither a browser nor Jest has. */
 export function createFakeServices(): Omit<Services, "config" | "fetch" | "createWebSocket"> {

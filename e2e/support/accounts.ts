@@ -1,4 +1,4 @@
-import { createApiClient } from "@/shared/api/client";
+import { createApiClient, readData } from "@/shared/api/client";
 import type { Schemas } from "@/shared/api/types";
 
 import { API_URL, INBOX_URL, LAB_API_KEY } from "./environment";
@@ -35,6 +35,11 @@ export async function createAccount(state: SampleState) {
 }
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
+
+export async function getKitCode(account: Account): Promise<string> {
+  const [{ code }] = await readData(account.api.GET("/v1/kits"));
+  return code;
+}
 
 export async function readVerificationCode(email: string): Promise<string> {
   return (await fetch(`${INBOX_URL}/codes/${encodeURIComponent(email)}`)).json();

@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import { readData } from "@/shared/api/client";
 import type { Schemas } from "@/shared/api/types";
 
-import { type Account, createAccount, labApi } from "./accounts";
+import { type Account, createAccount, getKitCode, labApi } from "./accounts";
 import sampleReport from "../../docs/sample-report.json";
 
 const LONG_TEXT = "Supports Bifidobacterium, Akkermansia and other WIDELY MEASURED microbes. ";
@@ -22,16 +21,23 @@ export const LONGEST_LISTS: Partial<Schemas["LabReport"]> = {
   })),
 };
 
-/** A new account whose report is the documented sample with `overrides`, sent by the lab's API. */
-export async function createAccountWithReport(
+/** Sends the documented sample with `overrides` for the account's kit, through the lab's API. */
+export async function publishReport(
+  account: Account,
   overrides: Partial<Schemas["LabReport"]> = {},
-): Promise<Account> {
-  const account = await createAccount("in-transit");
-  const [{ code }] = await readData(account.api.GET("/v1/kits"));
+) {
+  const code = await getKitCode(account);
   await labApi.PUT("/v1/lab/reports/{report_id}", {
     params: { path: { report_id: `report-${code}` } },
     body: { ...(sampleReport as Schemas["LabReport"]), kitCode: code, ...overrides },
   });
+}
+
+export async function createAccountWithReport(
+  overrides: Partial<Schemas["LabReport"]> = {},
+): Promise<Account> {
+  const account = await createAccount("in-transit");
+  await publishReport(account, overrides);
   return account;
 }
 

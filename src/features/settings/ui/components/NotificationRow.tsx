@@ -24,18 +24,20 @@ export function NotificationRow({ isEnabled }: { isEnabled: boolean }): ReactNod
   }
 
   return (
-    <View><Row
-      title={TITLE}
-      subtitle="When a report is ready"
-      leading={<RowIcon name="notifications-outline" />}
-      trailing={
-        <Switch
-          label={TITLE}
-          isOn={isPending ? Boolean(variables.notifyResults) : isEnabled}
-          onChange={saveSetting}
-        />
-      }
-    />
-{isEnabled && <PushPermissionNotice />}</View>
+    <View>
+      <Row
+        title={TITLE}
+        subtitle="When a report is ready"
+        leading={<RowIcon name="notifications-outline" />}
+        trailing={
+          <Switch
+            label={TITLE}
+            isOn={isPending ? Boolean(variables.notifyResults) : isEnabled}
+            onChange={saveSetting}
+          />
+        }
+      />
+      {isEnabled && <PushPermissionNotice />}
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { AccountScopeContext } from "@/shared/account/accountScope";
 import { useLiveUpdates } from "@/shared/events/useLiveUpdates";
 
 import { useNotificationTaps } from "../../application/useNotificationTaps";
+import { OfflinePrefetch } from "../components/OfflinePrefetch";
 
 /** A component of its own, so that its queries do not re-render the navigator. */
 function AccountSubscriptions(): ReactNode {
@@ -16,8 +17,6 @@ function AccountSubscriptions(): ReactNode {
   useNotificationTaps();
   return null;
 }
-
-import { OfflinePrefetch } from "../components/OfflinePrefetch";
 
 export function AccountLayout(): ReactNode {
   const scope = useSession((state) => state.scope);
