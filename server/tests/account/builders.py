@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from dev.sample_accounts import SAMPLE_ANSWERS, generate_kit_code
 from dev.sample_reports import build_sample_report
+from tests.factories import register_push_token
 
 SHOPPING_ITEM = {"id": "1", "text": "Limes", "foodId": None, "category": "Fruit", "checked": False}
 CHECK_IN = {"stoolType": 4, "comfort": 3, "symptoms": [], "redFlags": []}
@@ -82,6 +83,7 @@ class AccountBuilder:
 
     def populate_every_table(self, recipe_id):
         """A new table of user data needs a row here, or test_tables.py fails."""
+        register_push_token(self.client, self.user, token=self.user.id)
         self.add_reported_kit()
         self.add_sent_and_unlinked_kit()
         self.add_failed_kit()

@@ -44,5 +44,9 @@ async def delete_push_token(session: AsyncSession, principal: Principal) -> Sequ
 
 async def add_pending_notification(session: AsyncSession, user_id: UUID, report_id: str) -> None:
     """Record the notification in the caller's transaction, if the user has a push token."""
-    recipient = select(literal(report_id)).where(User.id == user_id, User.push_token.is_not(None))
-    await session.execute(insert(PendingNotification).from_select(["report_id"], recipient))
+    recipient = select(literal(report_id), User.id).where(
+        User.id == user_id, User.push_token.is_not(None)
+    )
+    await session.execute(
+        insert(PendingNotification).from_select(["report_id", "user_id"], recipient)
+    )

@@ -11,6 +11,7 @@ def upgrade() -> None:
     op.create_table(
         "pending_notifications",
         sa.Column("report_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "next_attempt_at",
@@ -22,6 +23,12 @@ def upgrade() -> None:
             ["report_id"],
             ["reports.id"],
             name=op.f("fk_pending_notifications_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_pending_notifications_user_id"),
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("report_id", name=op.f("pk_pending_notifications")),
