@@ -21,7 +21,7 @@ export const STEPS: Step[] = [
     id: "about",
     section: "About you",
     question: "First, about you",
-    hint: "The lab compares your results with people like you.",
+    hint: "This helps the lab read your sample.",
     requiredAnswers: ["age", "sex"],
   },
   {
@@ -48,7 +48,7 @@ export const STEPS: Step[] = [
   {
     id: "antibiotics",
     section: "Antibiotics",
-    question: "Any antibiotics in the last 6 months?",
+    question: "Any antibiotics in the last 6\u00a0months?",
     hint: "They can change your gut bacteria for a while.",
     requiredAnswers: ["recentAntibiotics"],
   },
@@ -63,7 +63,7 @@ export const STEPS: Step[] = [
     id: "allergies",
     section: "Allergies",
     question: "Any food allergies?",
-    hint: "We won’t suggest these foods, whatever their score.",
+    hint: "We’ll keep them out of your suggestions.",
     requiredAnswers: ["allergies"],
   },
 ];

@@ -11,7 +11,8 @@ import { KitCarousel } from "./KitCarousel";
 
 export function KitOverview({ kits }: { kits: Loadable<Kit[]> }): ReactNode {
   if (kits.data?.length === 0) return <FirstKitCard />;
-  if (kits.data) return <KitCarousel kits={kits.data} />;
+  // The key returns the carousel to its first page when a kit is linked or deleted.
+  if (kits.data) return <KitCarousel key={kits.data.length} kits={kits.data} />;
   if (kits.error) return <ErrorBanner error={kits.error} onRetry={kits.refetch} />;
   return (
     <Card>

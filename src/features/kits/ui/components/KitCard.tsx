@@ -31,7 +31,7 @@ function selectIllustration(kit: Kit, today: string): number {
 function CountdownRing({ daysLeft }: { daysLeft: number }): ReactNode {
   return (
     <Ring
-      size={84}
+      size={88}
       fraction={1 - daysLeft / TURNAROUND_DAYS}
       value={String(daysLeft)}
       caption={daysLeft === 1 ? "day left" : "days left"}

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { z } from "zod";
 
 import { hasErrorCode, isRetryableError } from "@/shared/api/apiError";
@@ -41,10 +41,14 @@ export function LinkKitScreen(): ReactNode {
     reValidateMode: "onSubmit",
   });
   const { field: dateField } = useController({ control, name: "collectedOn" });
-  const submitForm = handleSubmit((link) => linkKit(link, { onSuccess: openLinkedKit }));
 
   const isCodeError = hasErrorCode(error, "kit_not_found", "kit_linked_to_another_user");
   const isDateError = hasErrorCode(error, "collection_date_out_of_range");
+
+  const submitForm = handleSubmit((link) => {
+    Keyboard.dismiss();
+    linkKit(link, { onSuccess: openLinkedKit });
+  });
 
   function handleCodeChange(text: string): void {
     if (error) clearServerError();

@@ -1,15 +1,13 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 
-import { isRetryableError } from "@/shared/api/apiError";
-import { Banner, ErrorBanner } from "@/shared/ui/Banner";
-import { Button } from "@/shared/ui/Button";
-import { IconButton } from "@/shared/ui/IconButton";
+import { Banner } from "@/shared/ui/Banner";
 import { FormScreen } from "@/shared/ui/Screen";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
 
 import { AnswerList } from "./AnswerList";
 import { StepHeading } from "./StepHeading";
+import { ReviewFooter, StepFooter } from "./WizardFooter";
 import { type DraftStatus, WizardHeader } from "./WizardHeader";
 import {
   type Questionnaire,
@@ -51,13 +49,13 @@ export function QuestionnaireWizard({
   const isPrefilled = questionnaire.updatedAt === null && "age" in questionnaire.answers;
 
   function openStep(stepIndex: number, { fromReview = false } = {}): void {
-    Keyboard.dismiss();
     setAreErrorsVisible(false);
     setIsReturningToReview(fromReview);
     draft.setStepIndex(stepIndex);
   }
 
   function completeStep(currentStep: Step): void {
+    Keyboard.dismiss();
     if (!isStepComplete(currentStep, answers)) return setAreErrorsVisible(true);
     serverDraft.mutate(answers);
     openStep(isReturningToReview ? REVIEW_INDEX : draft.stepIndex + 1);
@@ -86,8 +84,9 @@ export function QuestionnaireWizard({
   }
 
   const previousIndex = isReturningToReview ? REVIEW_INDEX : draft.stepIndex - 1;
-  const openPreviousStep = previousIndex >= 0 ? () => openStep(previousIndex) : undefined;
-  useAndroidBack(openPreviousStep);
+  const canGoBack = previousIndex >= 0;
+  const openPreviousStep = (): void => openStep(previousIndex);
+  useAndroidBack(canGoBack ? openPreviousStep : undefined);
 
   function renderStep({ id, question, hint, requiredAnswers }: Step): ReactNode {
     const { illustration, Fields } = STEP_VIEWS[id];
@@ -114,31 +113,18 @@ export function QuestionnaireWizard({
         />
       }
       footer={
-        <>
-          {!step && (
-            <ErrorBanner
-              error={submission.error}
-              onRetry={isRetryableError(submission.error) ? submitAnswers : undefined}
-            />
-          )}
-          <View className="flex-row items-center gap-3">
-            {openPreviousStep && (
-              <IconButton
-                icon="chevron-back"
-                label="Previous step"
-                variant="secondary"
-                isDisabled={submission.isPending}
-                onPress={openPreviousStep}
-              />
-            )}
-            <Button
-              label={step ? "Continue" : "Submit"}
-              className="flex-1"
-              isBusy={submission.isPending}
-              onPress={step ? () => completeStep(step) : submitAnswers}
-            />
-          </View>
-        </>
+        step ? (
+          <StepFooter
+            onBack={canGoBack ? openPreviousStep : undefined}
+            onContinue={() => completeStep(step)}
+          />
+        ) : (
+          <ReviewFooter
+            submission={submission}
+            onBack={openPreviousStep}
+            onSubmit={submitAnswers}
+          />
+        )
       }
     >
       {step ? (
@@ -147,7 +133,7 @@ export function QuestionnaireWizard({
         <>
           <StepHeading
             title="Check your answers"
-            hint="Tap one to change it. They are locked once you submit."
+            hint="Tap one to change it. Submitting locks them."
           />
           <AnswerList
             values={values}

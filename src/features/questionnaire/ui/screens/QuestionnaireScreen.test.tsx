@@ -24,6 +24,11 @@ async function renderQuestionnaire(stored?: Partial<Schemas["KitQuestionnaire"]>
   return { ...backend, ...(await renderApp({ ...backend, url })) };
 }
 
+async function pressSubmit() {
+  await screen.findByRole("button", { name: "Submit", disabled: false });
+  await pressButton("Submit");
+}
+
 test("an invalid answer keeps the step open and shows its limits", async () => {
   await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
   await typeText("Height", "231");
@@ -121,6 +126,25 @@ test("the allergy step needs an explicit answer", async () => {
   expect(screen.getByText(/Choose your allergies/)).toBeOnTheScreen();
 });
 
+test("a double tap on the last Continue does not submit", async () => {
+  const { account } = await renderQuestionnaire({ answers: { ...ANSWERS, allergies: null } });
+  fireEvent.press(await screen.findByRole("checkbox", { name: "I have no allergies" }));
+
+  await pressButton("Continue");
+  await pressButton("Submit");
+
+  expect(account.questionnaires[0].submitted).toBe(false);
+});
+
+test("an allergy that is typed but not added is kept", async () => {
+  await renderQuestionnaire({ answers: { ...ANSWERS, allergies: null } });
+  await typeText("Other foods you can’t eat", "kiwi");
+
+  await pressButton("Continue");
+
+  expect(screen.getByRole("button", { name: /Allergies.*Kiwi/ })).toBeOnTheScreen();
+});
+
 test("a change made from the review returns to the review", async () => {
   await renderQuestionnaire({ answers: ANSWERS });
   await pressButton(/34 years old/);
@@ -137,7 +161,7 @@ test("Submit opens a step whose answer has become invalid", async () => {
   await typeText("Age", "");
   await pressButton("Previous step");
 
-  await pressButton("Submit");
+  await pressSubmit();
 
   expect(screen.getByText(/Enter your age/)).toBeOnTheScreen();
 });
@@ -145,7 +169,7 @@ test("Submit opens a step whose answer has become invalid", async () => {
 test("submitting leads to the kit, which can now be marked as sent", async () => {
   await renderQuestionnaire({ answers: ANSWERS });
 
-  await pressButton("Submit");
+  await pressSubmit();
 
   expect(await screen.findByRole("button", { name: "Mark as sent" })).toBeEnabled();
 });
@@ -154,7 +178,7 @@ test("Retry after a connection failure submits the same answers", async () => {
   const { server, account } = await renderQuestionnaire({ answers: ANSWERS });
   await screen.findByText("Check your answers");
   server.isReachable = false;
-  await pressButton("Submit");
+  await pressSubmit();
   await screen.findByText(/can’t reach Innerleaf/);
   server.isReachable = true;
 
@@ -176,7 +200,7 @@ test("answers that another device submitted first replace the draft", async () =
   await screen.findByText("Check your answers");
   Object.assign(account.questionnaires[0], { submitted: true, answers: { ...ANSWERS, age: 50 } });
 
-  await pressButton("Submit");
+  await pressSubmit();
 
   await screen.findByRole("heading", { name: "Your answers" });
   expect(screen.getByText("50 years old · Female")).toBeOnTheScreen();
