@@ -22,13 +22,13 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <ConnectionBanner />
-      {kits.data?.length === 0 && <HowItWorks />}
       {kits.data?.length ? (
         <>
           <JournalTiles />
           <TodaysMeals />
         </>
       ) : null}
+      {kits.data?.every((kit) => kit.reportId === null) && <HowItWorks />}
       <DailySuggestions />
     </ScrollScreen>
   );
