@@ -24,6 +24,11 @@ test("planning a week", async ({ page, openApp, captureScreen }) => {
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("heading", { name: "Today’s meals" })).toBeVisible();
   await captureScreen("week-home");
+
+  await page.getByRole("button", { name: "My week" }).click();
+  await page.getByRole("button", { name: "Add this week to my list" }).click();
+  await page.getByRole("button", { name: "View list" }).click();
+  await captureScreen("week-shopping-list");
 });
 
 test("changed allergies", async ({ page, openApp, captureScreen }) => {

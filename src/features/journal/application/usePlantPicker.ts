@@ -8,7 +8,7 @@ import { getWeekStart, selectWeek } from "../domain/weeks";
 import { plantEntryCollection } from "../infrastructure/journalCollections";
 
 export interface PlantPicker {
-  /** The distinct foods logged in the week. */
+  /** The distinct foods logged in the week, in alphabetical order. */
   weekPlants: Plant[];
   earlierEntries: PlantEntry[];
   isLogged(plant: Plant): boolean;
@@ -35,7 +35,7 @@ export function usePlantPicker(date: string): PlantPicker {
   }
 
   return {
-    weekPlants: [...weekEntriesByName.values()],
+    weekPlants: [...weekEntriesByName.values()].sort((first, second) => first.name.localeCompare(second.name)),
     earlierEntries: entries.filter((entry) => entry.date < weekStart),
     isLogged: ({ name }) => weekEntriesByName.has(name),
     togglePlant(plant) {

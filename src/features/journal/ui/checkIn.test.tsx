@@ -69,6 +69,21 @@ test("editing an earlier day keeps the answers that were not changed", async () 
   );
 });
 
+test("a stored check-in that loads late keeps the answer already given", async () => {
+  const backend = createBackend();
+  backend.account.checkIns.push(buildCheckIn(today, { comfort: 1, stoolType: 7 }));
+  let releaseResponses = () => {};
+  const responseGate = new Promise<void>((resolve) => (releaseResponses = resolve));
+  const fetch = (request: Request) => responseGate.then(() => backend.server.fetch(request));
+  await renderApp({ ...backend, url: "/journal/check-in", services: { fetch } });
+  await pressControl("radio", "Great");
+
+  releaseResponses();
+
+  await screen.findByRole("radio", { name: /^Type 7/, checked: true });
+  expect(screen.getByRole("radio", { name: "Great" })).toBeChecked();
+});
+
 test("a check-in saved offline with an empty cache syncs after a restart", async () => {
   const backend = createBackend();
   backend.server.isReachable = false;

@@ -98,6 +98,16 @@ test("a plant that the week lacks outweighs a slightly higher score", () => {
   expect(planRecipeIds(recipes, { keptRecipeIds: [1] })).toEqual([3]);
 });
 
+test("a recipe that reuses the week's ingredients is preferred", () => {
+  const recipes = [
+    buildRecipe(1, "Rice", ["rice", "water"]),
+    buildRecipe(2, "Salted rice", ["rice", "salt"]),
+    buildRecipe(3, "Rice porridge", ["rice", "water"]),
+  ];
+
+  expect(planRecipeIds(recipes, { keptRecipeIds: [1] })).toEqual([3]);
+});
+
 test("a recipe that was not eaten lately is preferred", () => {
   expect(planRecipeIds(buildRecipes(1, 4), { recentRecipeIds: [1, 2, 4] })).toEqual([3]);
 });

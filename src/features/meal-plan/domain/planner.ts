@@ -1,6 +1,7 @@
 import { isWeekend } from "date-fns/isWeekend";
 import { parseISO } from "date-fns/parseISO";
 
+import { WEEKLY_PLANT_TARGET } from "@/features/journal/domain/plantEntry";
 import { hashInteger } from "@/features/recipes/domain/hash";
 import type { RankedCatalog, RankedRecipe } from "@/features/recipes/domain/rankedCatalog";
 import { listPlantSpecies } from "@/features/recipes/domain/recipeAssessment";
@@ -13,7 +14,8 @@ const WEEKEND_MAX_MINUTES: Record<MealType, number> = { breakfast: 60, lunch: 90
 /** Each slot takes the best of a random sample, so that another seed gives another plan. */
 const SAMPLE_SIZE = 40;
 // A recipe's rating is its score from 0 to 10, adjusted by these.
-const NEW_PLANT_BONUS = 0.3;
+const NEW_PLANT_BONUS = 0.5;
+const NEW_INGREDIENT_PENALTY = 0.2;
 const REPEATED_CUISINE_PENALTY = 1.5;
 
 export interface RecipeChoice extends MealSlot {
@@ -37,20 +39,28 @@ export interface PlanRequest {
 class WeekContents {
   readonly recipeIds = new Set<number>();
   private readonly species = new Set<string>();
+  private readonly ingredientIndexes = new Set<number>();
   private readonly cuisines: string[] = [];
 
   addRecipe({ recipe, assessment }: RankedRecipe): void {
     this.recipeIds.add(recipe.id);
     this.cuisines.push(...recipe.cuisine);
+    for (const index of recipe.ingredientIndexes) this.ingredientIndexes.add(index);
     for (const species of listPlantSpecies(assessment)) this.species.add(species);
   }
 
+  /** Past the plant target, reusing ingredients matters more, as it keeps the shopping short. */
   rateRecipe({ recipe, assessment }: RankedRecipe): number {
     const newSpecies = listPlantSpecies(assessment).filter((name) => !this.species.has(name));
+    const missingPlantCount = Math.max(WEEKLY_PLANT_TARGET - this.species.size, 0);
+    const newIngredients = recipe.ingredientIndexes.filter(
+      (index) => !this.ingredientIndexes.has(index),
+    );
     const repeatedCuisines = this.cuisines.filter((cuisine) => recipe.cuisine.includes(cuisine));
     return (
       (assessment.score ?? 0) +
-      NEW_PLANT_BONUS * newSpecies.length -
+      NEW_PLANT_BONUS * Math.min(newSpecies.length, missingPlantCount) -
+      NEW_INGREDIENT_PENALTY * newIngredients.length -
       REPEATED_CUISINE_PENALTY * repeatedCuisines.length
     );
   }

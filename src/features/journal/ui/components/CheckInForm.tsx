@@ -46,7 +46,7 @@ export function CheckInForm({ header, date, savedCheckIn }: CheckInFormProps): R
     resolver: zodResolver(checkInSchema),
     defaultValues: { date, symptoms: [], redFlags: [] },
     values: savedCheckIn,
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
   const errorMessage = (formState.errors.comfort ?? formState.errors.stoolType)?.message;
 
@@ -61,7 +61,7 @@ export function CheckInForm({ header, date, savedCheckIn }: CheckInFormProps): R
   const footer = (
     <>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
-      <Button label="Save" onPress={handleSubmit(saveCheckIn)} isBusy={formState.isSubmitting} />
+      <Button label="Save" onPress={handleSubmit(saveCheckIn)} isDisabled={formState.isSubmitting || formState.isSubmitSuccessful} />
     </>
   );
 

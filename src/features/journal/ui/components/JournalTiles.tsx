@@ -41,6 +41,17 @@ function Tile({ title, caption, leading, href }: TileProps): ReactNode {
   );
 }
 
+function PlantTile({ plantCount }: { plantCount: number }): ReactNode {
+  return (
+    <Tile
+      title="Plants"
+      caption={plantCount > WEEKLY_PLANT_TARGET ? "this week" : `of ${WEEKLY_PLANT_TARGET} this week`}
+      leading={<PlantRing plantCount={plantCount} size={54} />}
+      href="/journal"
+    />
+  );
+}
+
 /** The plant ring and the check-in, for Home. */
 export function JournalTiles(): ReactNode {
   const { data: journal, error } = useJournal();
@@ -57,19 +68,7 @@ export function JournalTiles(): ReactNode {
   const face = <IllustrationTile source={getComfortIllustration(checkIn?.comfort)} />;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {journal && (
-        <Tile
-          title="Plants"
-          caption={`of ${WEEKLY_PLANT_TARGET} this week`}
-          leading={
-            <PlantRing
-              plantCount={countSpecies(selectWeek(journal.plantEntries, today))}
-              size={54}
-            />
-          }
-          href="/journal"
-        />
-      )}
+      {journal && <PlantTile plantCount={countSpecies(selectWeek(journal.plantEntries, today))} />}
       {checkIn ? (
         <Tile
           title="Journal"

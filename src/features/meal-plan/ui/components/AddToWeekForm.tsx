@@ -41,8 +41,10 @@ export function AddToWeekForm({ week, rankedRecipe }: AddToWeekFormProps): React
   const { saveRecords } = useRecordEditor(mealCollection);
   const [slot, setSlot] = useState(() => suggestSlot(week, recipe));
   const [servings, setServings] = useState(week.usualServings);
+  const [isAdded, setIsAdded] = useState(false);
 
   function addMeal(): void {
+    setIsAdded(true);
     saveRecords([{ ...slot, recipeId: recipe.id, servings, cooked: false }]);
     playSuccessHaptic();
     showToast({ message: `Added for ${slot.mealType} on ${formatDayAndDate(slot.date)}` });
@@ -60,7 +62,7 @@ export function AddToWeekForm({ week, rankedRecipe }: AddToWeekFormProps): React
     </>
   );
   const footer = (
-    <Button label="Add meal" isDisabled={findMeal(week.meals, slot)?.cooked} onPress={addMeal} />
+    <Button label="Add meal" isDisabled={isAdded || findMeal(week.meals, slot)?.cooked} onPress={addMeal} />
   );
 
   return (
