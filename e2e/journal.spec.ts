@@ -19,7 +19,7 @@ test("a check-in and a plant logged offline reach the server after reconnecting"
   await page.getByRole("radio", { name: "Good" }).click();
   await page.getByRole("radio", { name: "Type 4" }).click();
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByText("Felt good")).toBeVisible();
+  await expect(page.getByText("Felt good", { exact: true })).toBeVisible();
   await expect(page.getByText("1 different plant", { exact: true })).toBeVisible();
   await context.setOffline(false);
 

@@ -35,7 +35,9 @@ export function usePlantPicker(date: string): PlantPicker {
   }
 
   return {
-    weekPlants: [...weekEntriesByName.values()].sort((first, second) => first.name.localeCompare(second.name)),
+    weekPlants: [...weekEntriesByName.values()].sort((first, second) =>
+      first.name.localeCompare(second.name),
+    ),
     earlierEntries: entries.filter((entry) => entry.date < weekStart),
     isLogged: ({ name }) => weekEntriesByName.has(name),
     togglePlant(plant) {

@@ -12,6 +12,8 @@ import { Row } from "@/shared/ui/Row";
 import { Text } from "@/shared/ui/Text";
 import { showToast } from "@/shared/ui/toastStore";
 
+import { StoolShape } from "./StoolShape";
+import { getComfortIllustration } from "./comfortIllustrations";
 import type { CheckIn } from "../../domain/checkIn";
 import {
   COMFORT_LABELS,
@@ -20,9 +22,6 @@ import {
   RED_FLAG_LABELS,
 } from "../../domain/journalText";
 import { checkInCollection } from "../../infrastructure/journalCollections";
-
-import { StoolShape } from "./StoolShape";
-import { getComfortIllustration } from "./comfortIllustrations";
 
 interface CheckInCardProps {
   date: string;

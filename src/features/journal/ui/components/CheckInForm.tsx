@@ -13,14 +13,13 @@ import { navigateBack } from "@/shared/ui/TitleBar";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
 import { showToast } from "@/shared/ui/toastStore";
 
-import { type CheckIn, checkInSchema } from "../../domain/checkIn";
-import { buildDoctorPrompt } from "../../domain/journalText";
-import { checkInCollection } from "../../infrastructure/journalCollections";
-
 import { ComfortPicker } from "./ComfortPicker";
 import { RedFlagPicker } from "./RedFlagPicker";
 import { StoolTypePicker } from "./StoolTypePicker";
 import { SymptomPicker } from "./SymptomPicker";
+import { type CheckIn, checkInSchema } from "../../domain/checkIn";
+import { buildDoctorPrompt } from "../../domain/journalText";
+import { checkInCollection } from "../../infrastructure/journalCollections";
 
 function Question({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
@@ -61,7 +60,11 @@ export function CheckInForm({ header, date, savedCheckIn }: CheckInFormProps): R
   const footer = (
     <>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
-      <Button label="Save" onPress={handleSubmit(saveCheckIn)} isDisabled={formState.isSubmitting || formState.isSubmitSuccessful} />
+      <Button
+        label="Save"
+        onPress={handleSubmit(saveCheckIn)}
+        isDisabled={formState.isSubmitting || formState.isSubmitSuccessful}
+      />
     </>
   );
 

@@ -3,10 +3,9 @@ import { View } from "react-native";
 
 import { Illustration } from "@/shared/ui/Illustration";
 
-import { COMFORT_LABELS } from "../../domain/journalText";
-
 import { ScaleOption } from "./ScaleOption";
 import { getComfortIllustration } from "./comfortIllustrations";
+import { COMFORT_LABELS } from "../../domain/journalText";
 
 interface ComfortPickerProps {
   value: number | undefined;

@@ -8,13 +8,12 @@ import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
 import { Text } from "@/shared/ui/Text";
 import { useToday } from "@/shared/useToday";
 
+import { PlantRing } from "./PlantRing";
+import { getComfortIllustration } from "./comfortIllustrations";
 import { useJournal } from "../../application/journalQueries";
 import { COMFORT_LABELS } from "../../domain/journalText";
 import { countSpecies, WEEKLY_PLANT_TARGET } from "../../domain/plantEntry";
 import { selectWeek } from "../../domain/weeks";
-
-import { PlantRing } from "./PlantRing";
-import { getComfortIllustration } from "./comfortIllustrations";
 
 interface TileProps {
   title: string;
@@ -45,7 +44,9 @@ function PlantTile({ plantCount }: { plantCount: number }): ReactNode {
   return (
     <Tile
       title="Plants"
-      caption={plantCount > WEEKLY_PLANT_TARGET ? "this week" : `of ${WEEKLY_PLANT_TARGET} this week`}
+      caption={
+        plantCount > WEEKLY_PLANT_TARGET ? "this week" : `of ${WEEKLY_PLANT_TARGET} this week`
+      }
       leading={<PlantRing plantCount={plantCount} size={54} />}
       href="/journal"
     />

@@ -5,11 +5,10 @@ import { Banner } from "@/shared/ui/Banner";
 import { SegmentedControl } from "@/shared/ui/SegmentedControl";
 import { Text } from "@/shared/ui/Text";
 
+import { PlantChips, PlantChipSection } from "./PlantChips";
 import type { PlantPicker } from "../../application/usePlantPicker";
 import { PLANT_RESEARCH_NOTE } from "../../domain/journalText";
 import { listPlantSections } from "../../domain/plantSuggestions";
-
-import { PlantChips, PlantChipSection } from "./PlantChips";
 
 const VIEWS = [
   { value: "suggestions", label: "Add" },

@@ -5,10 +5,9 @@ import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import { createFoodSearch } from "@/features/foods/domain/foodSearch";
 import { EmptyState } from "@/shared/ui/EmptyState";
 
+import { PlantChipSection } from "./PlantChips";
 import type { PlantPicker } from "../../application/usePlantPicker";
 import { selectPlants, selectSuitablePlants } from "../../domain/plantSuggestions";
-
-import { PlantChipSection } from "./PlantChips";
 
 interface PlantSearchResultsProps {
   query: string;

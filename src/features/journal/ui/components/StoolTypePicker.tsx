@@ -3,11 +3,10 @@ import { View } from "react-native";
 
 import { Text } from "@/shared/ui/Text";
 
-import type { CheckIn } from "../../domain/checkIn";
-import { describeStool } from "../../domain/journalText";
-
 import { ScaleOption } from "./ScaleOption";
 import { StoolShape } from "./StoolShape";
+import type { CheckIn } from "../../domain/checkIn";
+import { describeStool } from "../../domain/journalText";
 
 const OPTION_ROWS = [
   [1, 2, 3, 4],

@@ -8,12 +8,11 @@ import { Card } from "@/shared/ui/Card";
 import { ProgressBar } from "@/shared/ui/ProgressBar";
 import { Text } from "@/shared/ui/Text";
 
+import { WeeklyBarChart } from "./WeeklyBarChart";
 import { MAX_COMFORT } from "../../domain/checkIn";
 import { formatComfort, formatSymptomDays, STOOL_GROUP_LABELS } from "../../domain/journalText";
 import { WEEKLY_PLANT_TARGET } from "../../domain/plantEntry";
 import { STOOL_GROUPS, type Trends } from "../../domain/trends";
-
-import { WeeklyBarChart } from "./WeeklyBarChart";
 
 interface TrendCardProps {
   title: string;

@@ -19,11 +19,10 @@ import { navigateBack, TitleBar } from "@/shared/ui/TitleBar";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
 import { showToast } from "@/shared/ui/toastStore";
 
+import { ServingsRow } from "./ServingsRow";
 import { findMeal, MEAL_TYPES, type MealSlot } from "../../domain/plannedMeal";
 import { getMealTitle, suggestSlot, type Week } from "../../domain/week";
 import { mealCollection } from "../../infrastructure/mealCollection";
-
-import { ServingsRow } from "./ServingsRow";
 
 function describeSlot(week: Week, slot: MealSlot): string {
   const meal = findMeal(week.meals, slot);
@@ -62,7 +61,11 @@ export function AddToWeekForm({ week, rankedRecipe }: AddToWeekFormProps): React
     </>
   );
   const footer = (
-    <Button label="Add meal" isDisabled={isAdded || findMeal(week.meals, slot)?.cooked} onPress={addMeal} />
+    <Button
+      label="Add meal"
+      isDisabled={isAdded || findMeal(week.meals, slot)?.cooked}
+      onPress={addMeal}
+    />
   );
 
   return (

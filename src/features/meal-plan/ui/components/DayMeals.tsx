@@ -7,13 +7,12 @@ import { Icon } from "@/shared/ui/Icon";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Row } from "@/shared/ui/Row";
 
-import { useWeekActions } from "../../application/useWeekActions";
-import { findMeal, listSlots, type MealSlot } from "../../domain/plannedMeal";
-import type { Week } from "../../domain/week";
-
 import { CookedCheckbox } from "./CookedCheckbox";
 import { MealRow } from "./MealRow";
 import { MealSheet } from "./MealSheet";
+import { useWeekActions } from "../../application/useWeekActions";
+import { findMeal, listSlots, type MealSlot } from "../../domain/plannedMeal";
+import type { Week } from "../../domain/week";
 
 function EmptySlotRow({ slot, onPress }: { slot: MealSlot; onPress: () => void }): ReactNode {
   return (

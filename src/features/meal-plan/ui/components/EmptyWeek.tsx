@@ -7,11 +7,10 @@ import { EmptyState } from "@/shared/ui/EmptyState";
 import { ScrollScreen } from "@/shared/ui/Screen";
 import { TitleBar } from "@/shared/ui/TitleBar";
 
-import { useWeekActions } from "../../application/useWeekActions";
-import type { Week } from "../../domain/week";
-
 import { ServingsRow } from "./ServingsRow";
 import { WeekNotices } from "./WeekNotices";
+import { useWeekActions } from "../../application/useWeekActions";
+import type { Week } from "../../domain/week";
 
 interface EmptyWeekProps {
   week: Week;

@@ -5,11 +5,10 @@ import { Button } from "@/shared/ui/Button";
 import { Sheet } from "@/shared/ui/Sheet";
 import { useToday } from "@/shared/useToday";
 
+import { ServingsRow } from "./ServingsRow";
 import { useWeekActions } from "../../application/useWeekActions";
 import type { PlannedMeal } from "../../domain/plannedMeal";
 import { getMealTitle, type Week } from "../../domain/week";
-
-import { ServingsRow } from "./ServingsRow";
 
 interface MealSheetProps {
   week: Week;

@@ -13,14 +13,13 @@ import { SectionHeading } from "@/shared/ui/SectionHeading";
 import { TitleBar } from "@/shared/ui/TitleBar";
 import { useToday } from "@/shared/useToday";
 
-import { useAddWeekToList, usePrefetchRecipes } from "../../application/useAddWeekToList";
-import { listMealPlants, type Week } from "../../domain/week";
-import { listMealsToBuy } from "../../domain/weekIngredients";
-
 import { DayMeals } from "./DayMeals";
 import { NewPlants } from "./NewPlants";
 import { WeekNotices } from "./WeekNotices";
 import { WeekOptionsSheet } from "./WeekOptionsSheet";
+import { useAddWeekToList, usePrefetchRecipes } from "../../application/useAddWeekToList";
+import { listMealPlants, type Week } from "../../domain/week";
+import { listMealsToBuy } from "../../domain/weekIngredients";
 
 interface PlannedWeekProps {
   week: Week;

@@ -11,13 +11,12 @@ import { SectionHeading } from "@/shared/ui/SectionHeading";
 import { SkeletonCards } from "@/shared/ui/Skeleton";
 import { useToday } from "@/shared/useToday";
 
+import { CookedCheckbox } from "./CookedCheckbox";
+import { MealRow } from "./MealRow";
 import { useWeek } from "../../application/useWeek";
 import { useWeekActions } from "../../application/useWeekActions";
 import type { Week } from "../../domain/week";
 import { mealCollection } from "../../infrastructure/mealCollection";
-
-import { CookedCheckbox } from "./CookedCheckbox";
-import { MealRow } from "./MealRow";
 
 function openWeek(): void {
   router.push("/week");

@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { Button } from "@/shared/ui/Button";
 import { Sheet } from "@/shared/ui/Sheet";
 
+import { ServingsRow } from "./ServingsRow";
 import { useWeekActions } from "../../application/useWeekActions";
 import type { Week } from "../../domain/week";
-
-import { ServingsRow } from "./ServingsRow";
 
 export function WeekOptionsSheet({
   week,
