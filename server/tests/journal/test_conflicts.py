@@ -71,6 +71,14 @@ def test_edits_of_one_device_apply_in_order_sent(check_ins):
     assert response.json() == [SECOND]
 
 
+def test_timed_out_request_that_arrives_after_its_retry_changes_nothing(check_ins):
+    device_id = str(uuid4())
+    first_change = build_change(FIRST)
+    check_ins.post_changes(first_change, build_change(SECOND), device_id=device_id)
+
+    assert check_ins.post_changes(first_change, device_id=device_id).json() == [SECOND]
+
+
 def test_concurrent_first_edits_of_one_record_all_succeed(check_ins):
     records = [build_check_in(comfort=comfort) for comfort in range(1, 6)]
 

@@ -11,9 +11,9 @@ from innerleaf.account.service import get_user
 from innerleaf.clock_skew import EditStamp, compute_fingerprint, correct_edit_time
 from innerleaf.schemas import ApiModel
 from innerleaf.synced_records.models import SyncedRecord
-from innerleaf.synced_records.schemas import RecordChange, SyncRequest
+from innerleaf.synced_records.schemas import MAX_CHANGE_COUNT, RecordChange, SyncRequest
 
-MAX_FINGERPRINT_COUNT = 20
+MAX_FINGERPRINT_COUNT = 2 * MAX_CHANGE_COUNT
 
 Schema = TypeVar("Schema", bound=ApiModel)
 
@@ -49,15 +49,15 @@ async def apply_changes(
         select(model).where(model.user_id == user_id, model.date.in_(dates))
     )
     records_by_key = {_get_key(model, record): record for record in stored_records}
-    # A change holds the whole record, so only a request's last change of each record counts.
-    changes_by_key = {_get_key(model, change): change for change in request.changes}
 
-    for key, change in changes_by_key.items():
+    for change in request.changes:
+        key = _get_key(model, change)
         edited_at = correct_edit_time(change.updated_at, request.sent_at, received_at)
         record = records_by_key.get(key) or model(
             user_id=user_id, edited_at=edited_at, fingerprints=[]
         )
         _apply_change(record, change, EditStamp(edited_at, request.device_id))
+        records_by_key[key] = record
         session.add(record)
 
 
