@@ -40,7 +40,7 @@ test("shopping list", async ({ page, context, openApp, captureScreen }) => {
 
   await context.setOffline(true);
   await page.getByRole("button", { name: "Delete item" }).click();
-  await expect(page.getByText(/1 change will sync later/)).toBeVisible();
+  await expect(page.getByRole("alert")).toContainText("1 change will sync later");
   await captureScreen("shopping-offline-undo");
 });
 

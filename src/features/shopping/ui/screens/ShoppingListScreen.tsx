@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useNewestFoodGuide } from "@/features/reports/application/useNewestFoodGuide";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { Banner } from "@/shared/ui/Banner";
+import { Divider } from "@/shared/ui/Card";
 import { playSelectionHaptic } from "@/shared/ui/haptics";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Screen } from "@/shared/ui/Screen";
@@ -94,13 +95,16 @@ export function ShoppingListScreen(): ReactNode {
       {isTyping && <Suggestions query={query} guide={guide.data} onAdd={addItem} />}
       {!isTyping && items.length === 0 && <ListPlaceholder list={list} />}
       {!isTyping && items.length > 0 && (
-        <ItemList
-          items={items}
-          guide={guide.data}
-          header={banners}
-          onEdit={setEditedId}
-          onRefresh={list.refetch}
-        />
+        <>
+          <ItemList
+            items={items}
+            guide={guide.data}
+            header={banners}
+            onEdit={setEditedId}
+            onRefresh={list.refetch}
+          />
+          <Divider />
+        </>
       )}
       {editedItem && (
         <EditItemSheet
