@@ -38,7 +38,7 @@ test("Export PDF opens a document with the scores and the advisory in every foot
   page,
   openApp,
 }) => {
-  await openApp("three-reports", "/report");
+  await openApp("one-report", "/report");
 
   const pdfPage = await exportPdf(page);
 

@@ -4,14 +4,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
+import { listSupplementWarnings } from "@/features/foods/domain/supplementWarnings";
 import type { Supplement } from "@/features/foods/domain/types";
 import { FoodWarningBadges } from "@/features/foods/ui/components/FoodWarningBadges";
 import { RowCard } from "@/shared/ui/Card";
 import { IllustrationTile } from "@/shared/ui/Illustration";
 import { SectionHeading } from "@/shared/ui/SectionHeading";
 import { Text } from "@/shared/ui/Text";
-
-import { listSupplementWarnings } from "../../domain/supplementWarnings";
 
 const SECTIONS = {
   prebiotic: {

@@ -1,9 +1,6 @@
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
-import {
-  FOOD_GROUP_LABELS,
-  formatAllergyConflicts,
-  formatFoodScore,
-} from "@/features/foods/domain/labels";
+import { FOOD_GROUP_LABELS, formatFoodScore } from "@/features/foods/domain/labels";
+import { listSupplementWarnings } from "@/features/foods/domain/supplementWarnings";
 import type { FoodScore, Supplement } from "@/features/foods/domain/types";
 import { capitalize } from "@/shared/format/text";
 
@@ -43,11 +40,15 @@ export function buildFoodsSection(guide: FoodGuide | undefined): PdfSection {
   };
 }
 
-function buildSupplementRow({ type, name, reason }: Supplement, guide: FoodGuide): PdfRow {
-  const { allergyConflicts } = guide.assessText(name);
-  if (allergyConflicts.length === 0) return { cells: [name, capitalize(type), reason] };
-  const warning = `Allergy warning: ${formatAllergyConflicts(allergyConflicts).toLowerCase()}.`;
-  return { cells: [name, capitalize(type), `${warning} ${reason}`], isBold: true };
+function buildSupplementRow(supplement: Supplement, guide: FoodGuide): PdfRow {
+  const { type, name, reason } = supplement;
+  const warnings = listSupplementWarnings(supplement, guide).map(
+    ({ label }) => `Warning: ${label}.`,
+  );
+  return {
+    cells: [name, capitalize(type), [...warnings, reason].join(" ")],
+    isBold: warnings.length > 0,
+  };
 }
 
 /** Without `guide` the allergy warnings would be missing, so the section needs both. */

@@ -45,12 +45,7 @@ export function buildPersonSection(
       "Report issued",
       formatFullDate(report.issuedAt),
     ],
-    [
-      "Current allergies and excluded foods",
-      allergies,
-      "Kit and lab model",
-      `${report.kitCode}, ${report.modelVersion}`,
-    ],
+    ["Current allergies and excluded foods", allergies, "Lab model", report.modelVersion],
   ];
   return {
     title: "Person and sample",

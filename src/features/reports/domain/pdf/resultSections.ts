@@ -13,16 +13,18 @@ import { SCORE_DEFINITIONS, SCORE_KEYS } from "../scoreDefinitions";
 import { formatScore, getBandLabel, getDirectionText } from "../scoreDisplay";
 
 const SCORE_COLUMNS = [
-  { title: "Score", widthPct: 27 },
+  { title: "Score", widthPct: 25 },
   { title: "Result", widthPct: 12 },
   { title: "Band", widthPct: 13 },
-  { title: "Direction", widthPct: 28 },
+  { title: "Direction", widthPct: 31 },
 ];
-const CHANGE_COLUMN = { title: "Change", widthPct: 20 };
+const CHANGE_COLUMN = { title: "Change", widthPct: 19 };
 
 function formatChange(key: ScoreKey, previousReport: Report, report: Report): string {
   const { previousValue, trend, description } = compareScore(key, previousReport, report);
-  return `Was ${previousValue}, ${trend === "same" ? "similar" : description.toLowerCase()}`;
+  // Microbiome Age can move far and keep its distance from the age, so it needs its description.
+  const isSimilar = trend === "same" && key !== "microbiome_age";
+  return `Was ${previousValue}, ${isSimilar ? "similar" : description.toLowerCase()}`;
 }
 
 function describeComparison(previousReport: Report, report: Report): string {

@@ -5,6 +5,7 @@
 const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[ ijlI.,'’]/, 0.31],
   [/[ftr:;!()/-]/, 0.42],
+  [/[aceksvxyz0-9–]/, 0.57],
   [/[mwMW@%]/, 1],
   [/[A-Z&]/, 0.78],
   [/[ -~]/, 0.62],

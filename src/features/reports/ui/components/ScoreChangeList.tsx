@@ -27,10 +27,11 @@ function ScoreChangeRow({
 }): ReactNode {
   const { key, previousValue, currentValue, trend, description } = change;
   const values = `From ${previousValue} to ${currentValue}`;
+  const needsDescription = trend !== "same" || key === "microbiome_age";
   return (
     <Row
       title={SCORE_DEFINITIONS[key].name}
-      subtitle={trend === "same" ? values : `${values} · ${description}`}
+      subtitle={needsDescription ? `${values} · ${description}` : values}
       leading={<IllustrationTile source={SCORE_ILLUSTRATIONS[key]} size={44} />}
       onPress={() => openScoreDetail(key, reportId)}
     />

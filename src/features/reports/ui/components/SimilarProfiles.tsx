@@ -30,7 +30,11 @@ export function SimilarProfiles({ report }: { report: Report }): ReactNode {
               </Text>
               <Text color="textMuted">{similarityPct}% similar</Text>
             </View>
-            <ProgressBar fraction={similarityPct / 100} label={`Similarity to ${condition}`} />
+            <ProgressBar
+              color="outline"
+              fraction={similarityPct / 100}
+              label={`Similarity to ${condition}`}
+            />
           </View>
         ))}
         <Banner icon="medkit-outline" message={HEALTH_ADVISORY} />

@@ -1,4 +1,3 @@
-import droplet from "@lobehub/fluent-emoji-3d/assets/1f4a7.webp";
 import crescentMoon from "@lobehub/fluent-emoji-3d/assets/1f319.webp";
 import earOfRice from "@lobehub/fluent-emoji-3d/assets/1f33e.webp";
 import herb from "@lobehub/fluent-emoji-3d/assets/1f33f.webp";
@@ -7,6 +6,7 @@ import bread from "@lobehub/fluent-emoji-3d/assets/1f35e.webp";
 import chips from "@lobehub/fluent-emoji-3d/assets/1f35f.webp";
 import sweet from "@lobehub/fluent-emoji-3d/assets/1f36c.webp";
 import pill from "@lobehub/fluent-emoji-3d/assets/1f48a.webp";
+import droplet from "@lobehub/fluent-emoji-3d/assets/1f4a7.webp";
 import fire from "@lobehub/fluent-emoji-3d/assets/1f525.webp";
 import shield from "@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp";
 import avocado from "@lobehub/fluent-emoji-3d/assets/1f951.webp";

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
+import { buildFoodScore } from "@dev/testing/foodFixtures";
 import { buildSentKit } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport, buildScores } from "@dev/testing/reportFixtures";
@@ -93,6 +94,19 @@ test("the picker switches back to the newest report", async () => {
   fireEvent.press(screen.getByRole("radio", { name: /12 September 2026/ }));
 
   expect(await screen.findByRole("button", { name: /^Sugar Index, 80 of/ })).toBeOnTheScreen();
+});
+
+test("the Food guide follows the newest report while an earlier one is selected", async () => {
+  const backend = createBackend();
+  addReport(backend.account, { ...EARLIER_REPORT, foodScores: [buildFoodScore("kiwi", 9)] });
+  addReport(backend.account, { foodScores: [buildFoodScore("lentils", 9)] });
+  await renderApp({ ...backend, url: "/report?reportId=report-1" });
+  await screen.findByText("12 March 2026");
+
+  fireEvent.press(screen.getByRole("tab", { name: "Food guide" }));
+
+  expect(await screen.findByText("Lentils")).toBeOnTheScreen();
+  expect(screen.queryByText("Kiwi")).toBeNull();
 });
 
 test("a reportId that the cached list lacks is fetched", async () => {

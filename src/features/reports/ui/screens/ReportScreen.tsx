@@ -30,6 +30,8 @@ export function ReportScreen(): ReactNode {
 
   return (
     <ScrollScreen
+      // The key returns the scroll position to the top when another report is selected.
+      key={selection?.report.id}
       header={
         <TitleBar
           title="Your report"

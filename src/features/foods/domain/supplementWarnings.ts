@@ -1,7 +1,8 @@
-import type { FoodGuide } from "@/features/foods/domain/foodGuide";
-import { type FoodWarning, listFoodWarnings } from "@/features/foods/domain/labels";
-import type { Supplement } from "@/features/foods/domain/types";
 import { formatList } from "@/shared/format/text";
+
+import type { FoodGuide } from "./foodGuide";
+import { type FoodWarning, listFoodWarnings } from "./labels";
+import type { Supplement } from "./types";
 
 /**
  * The name says what a supplement contains, whereas the reason may only mention a food. Most names
