@@ -53,3 +53,14 @@ test("a section that continues on another page repeats its title and column titl
   expect(pages[1]![0]!.title).toBe("Supplements (continued)");
   expect(pages[1]![0]!.rows[0]!.cells.map(({ lines }) => lines)).toEqual([["Name"], ["Reason"]]);
 });
+
+test("a short section moves to the next page whole", () => {
+  const row = ["Inulin", "A fibre."];
+
+  const pages = paginateSections([
+    buildSection(Array(34).fill(row)),
+    buildSection(Array(5).fill(row)),
+  ]);
+
+  expect(pages.map((page) => page.length)).toEqual([1, 1]);
+});

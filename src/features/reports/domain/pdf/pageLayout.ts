@@ -21,6 +21,8 @@ export const LAYOUT = {
 
 /** A row with more lines continues in another, so that any row fits on an empty page. */
 const MAX_ROW_LINES = 20;
+/** A section up to this height is never split between pages. */
+const MAX_UNSPLIT_HEIGHT = 300;
 
 export interface WrappedRow {
   cells: { lines: string[]; widthPct: number }[];
@@ -77,7 +79,7 @@ function buildOpeningRows({ note, columns, rows }: PdfSection): WrappedRow[] {
   ];
 }
 
-/** Fills pages in order. A section starts only where its first row fits too. */
+/** Fills pages in order. A long section starts only where its first row fits too. */
 export function paginateSections(sections: readonly PdfSection[]): PdfPage[] {
   let page: PdfPage = [];
   const pages = [page];
@@ -98,8 +100,10 @@ export function paginateSections(sections: readonly PdfSection[]): PdfPage[] {
     const rows = section.rows.flatMap(({ cells, isBold }) =>
       splitRow(wrapRow(cells, section.columns, isBold ? "bold" : "regular")),
     );
-    let pageSection = openSection(section.title, [...openingRows, ...rows.slice(0, 1)]);
-    for (const row of rows.slice(1)) {
+    const isShort = getSectionHeight({ title: section.title, rows }) <= MAX_UNSPLIT_HEIGHT;
+    const firstRows = isShort ? rows : rows.slice(0, 1);
+    let pageSection = openSection(section.title, [...openingRows, ...firstRows]);
+    for (const row of rows.slice(firstRows.length)) {
       if (hasSpace(getRowHeight(row))) pageSection.rows.push(row);
       else pageSection = openSection(`${section.title} (continued)`, [...openingRows, row]);
     }

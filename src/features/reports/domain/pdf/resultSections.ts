@@ -14,8 +14,8 @@ import { formatScore, getBandLabel, getDirectionText } from "../scoreDisplay";
 
 const SCORE_COLUMNS = [
   { title: "Score", widthPct: 25 },
-  { title: "Result", widthPct: 12 },
-  { title: "Band", widthPct: 13 },
+  { title: "Result", widthPct: 11 },
+  { title: "Band", widthPct: 14 },
   { title: "Direction", widthPct: 31 },
 ];
 const CHANGE_COLUMN = { title: "Change", widthPct: 19 };

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { FoodIllustration } from "@/features/foods/ui/components/FoodIllustration";
 import { Text } from "@/shared/ui/Text";
@@ -11,10 +11,13 @@ import { selectFittingFoods } from "../../domain/leadingFoods";
 import type { ScoreKey } from "../../domain/report";
 
 const FOOD_COUNT = 4;
+const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 /** Shows nothing until the food guide has loaded, or if no food fits the score. */
 export function FittingFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
   const guide = useNewestFoodGuide().data;
+  const { width, fontScale } = useWindowDimensions();
+  const widthClass = width / fontScale < MIN_WIDTH_FOR_ONE_ROW ? "w-1/2" : "w-1/4";
   if (!guide) return null;
   const foods = selectFittingFoods(guide, scoreKey, FOOD_COUNT);
   if (foods.length === 0) return null;
@@ -26,7 +29,7 @@ export function FittingFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
             key={foodId}
             role="button"
             onPress={() => router.push({ pathname: "/food/[id]", params: { id: foodId } })}
-            className="min-w-[76px] grow basis-1/4 items-center gap-1.5 px-0.5 active:opacity-60"
+            className={`items-center gap-1.5 px-0.5 active:opacity-60 ${widthClass}`}
           >
             <FoodIllustration
               ingredient={guide.findIngredient(name)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/shared/ui/Card";
 import { IllustrationTile } from "@/shared/ui/Illustration";
@@ -13,8 +13,12 @@ import { SCORE_DEFINITIONS } from "../../domain/scoreDefinitions";
 import { describeScore, getDirectionText, getDisplayValue } from "../../domain/scoreDisplay";
 import { openScoreDetail } from "../openScoreDetail";
 
+/** Above this the name needs the illustration's width, or its words would break. */
+const MAX_FONT_SCALE_WITH_ILLUSTRATION = 1.15;
+
 export function ScoreCard({ score, report }: { score: Score; report: Report }): ReactNode {
   const { name, summary } = SCORE_DEFINITIONS[score.key];
+  const { fontScale } = useWindowDimensions();
   const meaning = `${summary} ${getDirectionText(score.key)}`;
   return (
     <Card
@@ -23,10 +27,12 @@ export function ScoreCard({ score, report }: { score: Score; report: Report }): 
       className="gap-2.5"
     >
       <View className="flex-row items-start gap-3">
-        <IllustrationTile source={SCORE_ILLUSTRATIONS[score.key]} size={44} />
+        {fontScale <= MAX_FONT_SCALE_WITH_ILLUSTRATION && (
+          <IllustrationTile source={SCORE_ILLUSTRATIONS[score.key]} size={44} />
+        )}
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
-            <Text variant="subheading" className="flex-1">
+            <Text variant="subheading" maxFontSizeMultiplier={1.6} className="flex-1">
               {name}
             </Text>
             <Text variant="title">{getDisplayValue(score, report.ageAtSampling)}</Text>
