@@ -33,12 +33,13 @@ export function assessRecipe(ingredientAssessments: FoodAssessment[]): RecipeAss
       if (foods.includes(food)) continue;
       foods.push(food);
       scoreSum += food.score;
-      hasAvoidFood ||= food.group === "avoid";
     }
+    if (ingredient.isUnrecognized) hasUnrecognizedIngredient = true;
+    if (ingredient.isSuitable) continue;
+    isSuitable = false;
+    hasAvoidFood ||= ingredient.worstFood?.group === "avoid";
     hasAllergyConflict ||= ingredient.allergyConflicts.length > 0;
     isOutsideDiet ||= ingredient.isOutsideDiet;
-    hasUnrecognizedIngredient ||= ingredient.isUnrecognized;
-    isSuitable &&= ingredient.isSuitable;
   }
 
   return {
