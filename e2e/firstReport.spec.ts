@@ -48,7 +48,7 @@ test("a new user goes from sign-in to their report and food guide", async ({ pag
   });
 
   await test.step("read the report", async () => {
-    await page.reload();
+    await pressButton(page, "Kit details");
     await pressButton(page, "View report");
     await expect(page.getByRole("button", { name: /^Sugar Index/ })).toContainText("Low (worse)");
   });

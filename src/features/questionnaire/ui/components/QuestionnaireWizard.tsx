@@ -115,6 +115,7 @@ export function QuestionnaireWizard({
       footer={
         step ? (
           <StepFooter
+            hasErrors={areErrorsVisible && !isStepComplete(step, answers)}
             onBack={canGoBack ? openPreviousStep : undefined}
             onContinue={() => completeStep(step)}
           />

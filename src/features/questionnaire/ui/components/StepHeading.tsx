@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IllustrationTile } from "@/shared/ui/Illustration";
 import { Text } from "@/shared/ui/Text";
+
+/** In a shorter window the illustration would push the inputs out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface StepHeadingProps {
   title: string;
@@ -11,9 +14,12 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ title, hint, illustration }: StepHeadingProps): ReactNode {
+  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View className="items-center gap-1">
-      {illustration !== undefined && <IllustrationTile source={illustration} size={76} isRound />}
+      {hasRoom && illustration !== undefined && (
+        <IllustrationTile source={illustration} size={76} isRound />
+      )}
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { isRetryableError } from "@/shared/api/apiError";
 import { ErrorBanner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
 import { IconButton } from "@/shared/ui/IconButton";
+import { Text } from "@/shared/ui/Text";
 
 import type { Submission } from "../../application/questionnaireQueries";
 
@@ -15,16 +16,25 @@ function BackButton(props: { onPress: () => void; isDisabled?: boolean }): React
 }
 
 interface StepFooterProps {
+  /** The field with the error can be scrolled out of view, so the footer mentions it too. */
+  hasErrors: boolean;
   onBack?: () => void;
   onContinue: () => void;
 }
 
-export function StepFooter({ onBack, onContinue }: StepFooterProps): ReactNode {
+export function StepFooter({ hasErrors, onBack, onContinue }: StepFooterProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
-      {onBack && <BackButton onPress={onBack} />}
-      <Button label="Continue" className="flex-1" onPress={onContinue} />
-    </View>
+    <>
+      {hasErrors && (
+        <Text color="low" className="text-center">
+          An answer needs another look.
+        </Text>
+      )}
+      <View className="flex-row items-center gap-3">
+        {onBack && <BackButton onPress={onBack} />}
+        <Button label="Continue" className="flex-1" onPress={onContinue} />
+      </View>
+    </>
   );
 }
 
