@@ -16,6 +16,8 @@ module.exports = function buildConfig({ assetDirectory = "./assets" }) {
     ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
     android: {
       package: APPLICATION_ID,
+      // Android issues no push token without the Firebase project's google-services.json.
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       // The cache holds health data.
       allowBackup: false,
       adaptiveIcon: {

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { browserFileSharer } from "./fakes/browserFileSharer";
 import { browserPdfExporter } from "./fakes/browserPdfExporter";
 import { createFakeServices } from "./fakes/fakeServices";
-import { mountNotificationBanner } from "./push/mountNotificationBanner";
+import { createBannerHost } from "./push/createBannerHost";
 import { PreviewPushGateway } from "./push/previewPushGateway";
 
 const browserServices =
@@ -15,5 +15,7 @@ const browserServices =
 
 const pushGateway = new PreviewPushGateway();
 
-mountNotificationBanner(pushGateway);
-registerApp({ ...createDeviceServices(), ...browserServices, pushGateway });
+registerApp(
+  { ...createDeviceServices(), ...browserServices, pushGateway },
+  createBannerHost(pushGateway),
+);

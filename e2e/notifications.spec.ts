@@ -1,7 +1,7 @@
 import { SCORE_DEFINITIONS } from "@/features/reports/domain/scoreDefinitions";
 
 import { expect, test } from "./support/fixtures";
-import { answerOffer, getNotificationBanner, markKitSent } from "./support/notifications";
+import { acceptOffer, getNotificationBanner, markKitSent } from "./support/notifications";
 import { publishReport } from "./support/reports";
 import sampleReport from "../docs/sample-report.json";
 
@@ -11,7 +11,7 @@ test("tapping the report notification opens all 15 scores and the similar profil
 }) => {
   const account = await openApp("ready-to-send");
   await markKitSent(page);
-  await answerOffer(page, "Notify me");
+  await acceptOffer(page);
 
   await publishReport(account);
   await getNotificationBanner(page).click();

@@ -4,18 +4,18 @@ import "./global.css";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import type { ReactNode } from "react";
+import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 
 import { type Services, ServicesContext } from "@/shared/services/services";
 
 const routeContext = require.context("./app", true, /\.tsx$/);
 
-export function registerApp(services: Services): void {
+export function registerApp(services: Services, wrapper?: ComponentType<PropsWithChildren>): void {
   void preventAutoHideAsync();
   registerRootComponent(function App(): ReactNode {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routeContext} />
+        <ExpoRoot context={routeContext} wrapper={wrapper} />
       </ServicesContext>
     );
   });

@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures";
-import { answerOffer, getNotificationBanner, markKitSent } from "../support/notifications";
+import { acceptOffer, getNotificationBanner, markKitSent } from "../support/notifications";
 import { publishReport } from "../support/reports";
 
 test("offer, Home and banner", async ({ page, openApp, captureScreen }) => {
@@ -13,7 +13,7 @@ test("offer, Home and banner", async ({ page, openApp, captureScreen }) => {
   await captureScreen("notifications-offer-error");
 
   await page.unrouteAll();
-  await answerOffer(page, "Notify me");
+  await acceptOffer(page);
   await expect(page.getByText("We’ll notify you when it’s ready")).toBeVisible();
   await captureScreen("notifications-home");
 

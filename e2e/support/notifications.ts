@@ -8,9 +8,9 @@ export async function markKitSent(page: Page) {
   await page.getByRole("button", { name: "Notify me" }).waitFor();
 }
 
-/** Answers the notification offer and returns to Home. */
-export async function answerOffer(page: Page, buttonName: "Notify me" | "Not now") {
-  await page.getByRole("button", { name: buttonName }).click();
+/** Accepts the notification offer and returns to Home. */
+export async function acceptOffer(page: Page) {
+  await page.getByRole("button", { name: "Notify me" }).click();
   await page.getByRole("dialog").waitFor({ state: "hidden" });
   await page.getByRole("button", { name: "Back" }).click();
 }

@@ -23,7 +23,7 @@ export function PushPermissionNotice(): ReactNode {
     <View className="pb-3">
       <Banner
         icon="notifications-off-outline"
-        message={isDenied ? "Blocked in your phone’s settings." : "Not allowed on this phone yet."}
+        message={isDenied ? "Blocked in your phone’s settings." : "Not allowed on this phone."}
         action={{ label: isDenied ? "Change" : "Allow", onPress: allowNotifications }}
       />
     </View>
