@@ -50,6 +50,15 @@ def test_malformed_address_is_rejected(client, email):
     assert request_code(client, email).json()["fieldErrors"][0]["field"] == "email"
 
 
+@pytest.mark.parametrize(
+    "email", ["o'neill+gut@example.org", "zoë@example.org", "maya@bücher.example.org"]
+)
+def test_address_with_punctuation_or_accents_signs_in(sign_in, client, email):
+    user = sign_in(email)
+
+    assert client.get("/v1/me", headers=user.headers).json()["email"] == email
+
+
 def test_wrong_code_is_rejected(client, issue_code):
     issue_code(111111)
 

@@ -20,7 +20,7 @@ export function ProfileCards({ profile }: { profile: Profile }): ReactNode {
   return (
     <>
       <EditableCard title="Profile" href="/settings/profile">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-2">
           <Detail label="Name">
             <Text variant="subheading">{profile.displayName ?? NOT_SET}</Text>
           </Detail>
@@ -77,7 +77,7 @@ function EditableCard({ title, href, children }: EditableCardProps): ReactNode {
 
 function Detail({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
-    <View className="shrink grow gap-0.5 rounded-tile bg-background px-3.5 py-2.5">
+    <View className="max-w-full grow gap-0.5 rounded-tile bg-background px-3.5 py-2.5">
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

@@ -48,7 +48,6 @@ function Form({ profile }: { profile: Profile }): ReactNode {
         hint="Compared with your Microbiome Age if a kit has no questionnaire."
         placeholder="For example, 1990"
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
     </SettingsForm>
   );
