@@ -1,10 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "./interactions";
 import type { FakeServer } from "../fake-server/fakeServer";
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 export async function acknowledgeAdvisory() {
   const checkbox = await screen.findByRole("checkbox", { name: "I understand" });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
-import { acknowledgeAdvisory, pressButton, signInWithCode, submitEmail } from "@dev/testing/signIn";
+import { acknowledgeAdvisory, signInWithCode, submitEmail } from "@dev/testing/signIn";
 
 const EMAIL = "maya@example.org";
 const PASSWORD = "correct horse battery";

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
-import { acknowledgeAdvisory, pressButton, signInWithCode } from "@dev/testing/signIn";
+import { acknowledgeAdvisory, signInWithCode } from "@dev/testing/signIn";
 
 test("sign-in does not open until the advisory is ticked", async () => {
   await renderApp({ server: createBackend().server });

@@ -4,8 +4,8 @@ import { Linking } from "react-native";
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
 import type { FakeAccount } from "@dev/fake-server/state";
 import { FakeFileSharer } from "@dev/fakes/fakeFileSharer";
+import { pressButton } from "@dev/testing/interactions";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
-import { pressButton } from "@dev/testing/signIn";
 
 async function openSettings(profile?: Partial<FakeAccount["profile"]>) {
   const backend = createBackend(profile);

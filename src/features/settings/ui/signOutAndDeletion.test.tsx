@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";
-import { pressButton, signInWithCode } from "@dev/testing/signIn";
+import { signInWithCode } from "@dev/testing/signIn";
 
 type Backend = ReturnType<typeof createBackend>;
 
