@@ -7,6 +7,8 @@ const FORMAT_VERSION = 1;
 export interface StoredValue<Value> {
   /** Resolves to undefined if the value is missing, unreadable or damaged. */
   read(): Promise<Value | undefined>;
+  /** Like `read`, but rejects if the storage fails, for a caller that must not act on a miss. */
+  readOrThrow(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
 }
@@ -18,15 +20,19 @@ export function createStoredValue<Value>(
   schema: z.ZodType<Value>,
 ): StoredValue<Value> {
   const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
+
+  async function readOrThrow(): Promise<Value | undefined> {
+    const json = await storage.getItem(key);
+    try {
+      return json === null ? undefined : envelopeSchema.parse(JSON.parse(json)).value;
+    } catch {
+      return undefined;
+    }
+  }
+
   return {
-    async read() {
-      try {
-        const json = await storage.getItem(key);
-        return json === null ? undefined : envelopeSchema.parse(JSON.parse(json)).value;
-      } catch {
-        return undefined;
-      }
-    },
+    read: () => readOrThrow().catch(() => undefined),
+    readOrThrow,
     write: (value) => storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value })),
     remove: () => storage.removeItem(key),
   };
