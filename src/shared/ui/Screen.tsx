@@ -79,6 +79,8 @@ export function ScrollScreen({
         </View>
       ) : null}
       <ScrollView
+        // Lets a hardware keyboard scroll a screen that has no control in its content.
+        tabIndex={0}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow bg-background"
