@@ -1,6 +1,6 @@
 import { ALLERGEN_PHRASES } from "./allergenNames";
 import { splitFoodNames } from "./excludedFoods";
-import { isAbsenceWord, type ParsedText, parseIngredientText } from "./ingredientParser";
+import { findIgnoredSpan, type ParsedText, parseIngredientText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
 import { PhraseIndex } from "./phraseIndex";
 import type { Allergen, Ingredient } from "./types";
@@ -80,7 +80,7 @@ export function createExcludedFoodFinder(
     return (
       mentions.some(({ ingredient }) => reference.hasComponent(ingredient, food.isIngredient)) ||
       food.allergens.some((allergen) => allergens.includes(allergen)) ||
-      (food.phrase?.findAll(words).some(({ end }) => !isAbsenceWord(words, end)) ?? false)
+      (food.phrase?.findAll(words).some((match) => !findIgnoredSpan(words, match)) ?? false)
     );
   }
 

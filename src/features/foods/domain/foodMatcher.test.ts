@@ -57,6 +57,11 @@ describe("cloves", () => {
   });
 });
 
+test("garlic cloves are not the spice even if the reference lacks both", () => {
+  const labFoods = [buildFoodScore("garlic", 2), buildFoodScore("cloves", 8)];
+  expect(getNames(createFoodMatcher(labFoods, [])("garlic cloves, minced"))).toEqual(["garlic"]);
+});
+
 describe("words that name a food without being one", () => {
   test.each([
     ["salmon steaks", ["salmon"]],

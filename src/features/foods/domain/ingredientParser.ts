@@ -27,7 +27,7 @@ const COMPARISON_WORDS = new Set(splitWords("size sized shaped"));
 const CONJUNCTIONS = new Set([SEPARATOR, ...splitWords("and or with plus")]);
 
 /** False for "eggs free range" and "fish free of bones". */
-export function isAbsenceWord(words: string[], index: number): boolean {
+function isAbsenceWord(words: string[], index: number): boolean {
   return words[index] === "free" && !FREE_CONTINUATIONS.has(words[index + 1] ?? "");
 }
 
@@ -45,7 +45,7 @@ function isGarlicUnit(words: string[], { start, end }: Span): boolean {
 }
 
 /** The span in which `match` names no ingredient: "sugar-free", "no-salt", "walnut-sized". */
-function findIgnoredSpan(words: string[], match: Span): Span | undefined {
+export function findIgnoredSpan(words: string[], match: Span): Span | undefined {
   if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(words[match.end] ?? "")) {
     return { start: match.start, end: match.end + 1 };
   }

@@ -1,6 +1,6 @@
 import { addDistinct } from "./arrays";
 import { contradictsClaims, type DietaryClaim } from "./dietaryClaims";
-import { isAbsenceWord, type Mention, type ParsedText } from "./ingredientParser";
+import { findIgnoredSpan, type ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
 import {
   getLength,
@@ -78,7 +78,7 @@ export class LabFoods {
     return selectLongestSpans(
       matches.filter(
         (match) =>
-          !isAbsenceWord(words, match.end) &&
+          !findIgnoredSpan(words, match) &&
           spans.every((span) => !isOverlapping(span, match) || isInside(span, match)),
       ),
     );

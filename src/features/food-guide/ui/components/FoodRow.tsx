@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { FoodIllustration } from "@/features/foods/ui/components/FoodIllustration";
 import { FoodScoreBadge } from "@/features/foods/ui/components/FoodScoreBadge";
@@ -10,8 +10,7 @@ import { Text } from "@/shared/ui/Text";
 
 import type { ListedFoods } from "../../application/useListedFoods";
 import type { FoodEntry } from "../../domain/foodEntries";
-
-const MIN_INLINE_SCORE_WIDTH = 350;
+import { useIsNarrow } from "../useIsNarrow";
 
 interface FoodRowProps {
   entry: FoodEntry;
@@ -20,8 +19,7 @@ interface FoodRowProps {
 
 export function FoodRow({ entry, listedFoods }: FoodRowProps): ReactNode {
   const { food, name, category, ingredient, group, warnings } = entry;
-  const { width, fontScale } = useWindowDimensions();
-  const isScoreInline = width / fontScale >= MIN_INLINE_SCORE_WIDTH;
+  const isNarrow = useIsNarrow();
   const isListed = listedFoods.isListed(food);
   const scoreBadge = <FoodScoreBadge score={food.score} group={group} />;
   return (
@@ -37,10 +35,10 @@ export function FoodRow({ entry, listedFoods }: FoodRowProps): ReactNode {
           <Text variant="caption" color="textMuted">
             {category}
           </Text>
-          {!isScoreInline && <View className="mt-1">{scoreBadge}</View>}
+          {isNarrow && <View className="mt-1">{scoreBadge}</View>}
           <FoodWarningBadges warnings={warnings} />
         </View>
-        {isScoreInline && scoreBadge}
+        {!isNarrow && scoreBadge}
       </Pressable>
       <IconButton
         icon={isListed ? "checkmark" : "add"}

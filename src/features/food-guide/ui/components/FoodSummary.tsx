@@ -19,6 +19,7 @@ import { Ring } from "@/shared/ui/Ring";
 import { Text } from "@/shared/ui/Text";
 
 import type { FoodEntry } from "../../domain/foodEntries";
+import { useIsNarrow } from "../useIsNarrow";
 
 const GROUP_MEANINGS: Record<FoodGroup, string> = {
   eat: "The lab rates it a good match for your gut bacteria.",
@@ -33,7 +34,7 @@ const WARNING_ADVICE: Record<FoodWarning["kind"], string> = {
 
 function describeAllergens({ allergens, isUnrecognized }: FoodEntry["assessment"]): string {
   if (allergens.length === 0)
-    return isUnrecognized ? "Not known." : "None of the major allergens is usual in it.";
+    return isUnrecognized ? "Not known." : "Usually has none of the major allergens.";
   const names = allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase());
   return `${capitalize(formatList(names))}${isUnrecognized ? ", and perhaps others" : ""}.`;
 }
@@ -41,6 +42,7 @@ function describeAllergens({ allergens, isUnrecognized }: FoodEntry["assessment"
 export function FoodSummary({ entry }: { entry: FoodEntry }): ReactNode {
   const { food, category, ingredient, assessment, group, warnings } = entry;
   const score = formatFoodScore(food.score);
+  const isNarrow = useIsNarrow();
   const isAllergy = assessment.allergyConflicts.length > 0;
   return (
     <>
@@ -53,7 +55,7 @@ export function FoodSummary({ entry }: { entry: FoodEntry }): ReactNode {
       ))}
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <FoodIllustration ingredient={ingredient} category={category} size={72} />
+          {!isNarrow && <FoodIllustration ingredient={ingredient} category={category} size={72} />}
           <View className="flex-1 items-start gap-1.5">
             <Badge label={FOOD_GROUP_LABELS[group]} {...FOOD_GROUP_STYLES[group]} />
             <Text color="textMuted">{category}</Text>
