@@ -3,8 +3,8 @@ import { Pressable, View } from "react-native";
 
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import { CheckMark } from "@/shared/ui/CheckMark";
-import { playSelectionHaptic } from "@/shared/ui/haptics";
 import { IconButton } from "@/shared/ui/IconButton";
+import { playSelectionHaptic } from "@/shared/ui/haptics";
 
 import { FoodLabel } from "./FoodLabel";
 import type { ItemActions } from "../../application/useItemActions";

@@ -7,11 +7,11 @@ import { useNewestFoodGuide } from "@/features/reports/application/useNewestFood
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { Banner } from "@/shared/ui/Banner";
 import { Divider } from "@/shared/ui/Card";
-import { playSelectionHaptic } from "@/shared/ui/haptics";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Screen } from "@/shared/ui/Screen";
 import { SearchField } from "@/shared/ui/SearchField";
 import { TitleBar } from "@/shared/ui/TitleBar";
+import { playSelectionHaptic } from "@/shared/ui/haptics";
 import { showToast } from "@/shared/ui/toastStore";
 
 import { useShoppingList } from "../../application/shoppingQueries";
