@@ -17,6 +17,8 @@ MAX_RECEIPT_COUNT = 2 * MAX_CHANGE_COUNT
 MAX_ALIAS_COUNT = MAX_CHANGE_COUNT
 
 Quantities = dict[str, list[Quantity]]
+# The outcome of each change received, by fingerprint and oldest first, to recognise a replay.
+Receipts = dict[str, RejectionReason | None]
 
 
 def get_duplicate_keys(item: ShoppingItem | ShoppingChange) -> list[str]:
@@ -33,8 +35,7 @@ class ItemState(ShoppingItem):
     deleted: bool
     edited_at: datetime
     device_id: UUID | None
-    # The fingerprint and outcome of each change received, oldest first, to recognise a replay.
-    receipts: list[tuple[str, RejectionReason | None]]
+    receipts: Receipts
 
     @classmethod
     def create_tombstone(cls, change: ShoppingChange, stamp: EditStamp) -> "ItemState":
@@ -48,7 +49,7 @@ class ItemState(ShoppingItem):
             deleted=True,
             quantities={},
             alias_ids=[],
-            receipts=[],
+            receipts={},
             created_at=stamp.edited_at,
             edited_at=stamp.edited_at,
             device_id=stamp.device_id,
@@ -58,8 +59,10 @@ class ItemState(ShoppingItem):
     def stamp(self) -> EditStamp:
         return EditStamp(self.edited_at, self.device_id)
 
-    def add_receipt(self, fingerprint: str, reason: RejectionReason | None) -> None:
-        self.receipts = [*self.receipts, (fingerprint, reason)][-MAX_RECEIPT_COUNT:]
+    def add_receipts(self, receipts: Receipts) -> None:
+        self.receipts.update(receipts)
+        for fingerprint in list(self.receipts)[:-MAX_RECEIPT_COUNT]:
+            del self.receipts[fingerprint]
 
     def overwrite_content(self, content: "ShoppingChange | ItemState", stamp: EditStamp) -> None:
         self.text = content.text
@@ -80,4 +83,4 @@ class ItemState(ShoppingItem):
             self.quantities = merge_quantities(duplicate.quantities, self.quantities)
         self.food_id = self.food_id or food_id
         self.alias_ids = [*self.alias_ids, *duplicate.alias_ids, duplicate.id][-MAX_ALIAS_COUNT:]
-        self.receipts = [*self.receipts, *duplicate.receipts][-MAX_RECEIPT_COUNT:]
+        self.add_receipts(duplicate.receipts)

@@ -56,11 +56,11 @@ class ShoppingList:
             return RejectionReason.INVALID_TEXT
         item = self._items_by_id.get(change.id) or ItemState.create_tombstone(change, stamp)
         fingerprint = compute_fingerprint(change)
-        if fingerprint in (outcomes := dict(item.receipts)):
-            return outcomes[fingerprint]
+        if fingerprint in item.receipts:
+            return item.receipts[fingerprint]
 
         reason = self._check_limits(item, change, stamp)
-        item.add_receipt(fingerprint, reason)
+        item.add_receipts({fingerprint: reason})
         self._remove_from_live_indexes(item)
         if reason is None and stamp.supersedes(item.stamp):
             item.overwrite_content(change, stamp)

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from innerleaf.account.models import OwnerId
@@ -27,4 +27,5 @@ class ShoppingItemRecord(Base):
     device_id: Mapped[UUID | None]
     quantities: Mapped[dict[str, Any]] = mapped_column(JSONB)
     alias_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    receipts: Mapped[list[Any]] = mapped_column(JSONB)
+    # JSONB would lose the order of the keys.
+    receipts: Mapped[dict[str, Any]] = mapped_column(JSON)

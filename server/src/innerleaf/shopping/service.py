@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import Text, Uuid, any_, bindparam, cast, column, delete, func, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB, insert
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.account.service import get_user
@@ -33,7 +33,7 @@ DELETE_ITEMS = delete(ShoppingItemRecord).where(IS_OWNED, COLUMNS.id == any_(ITE
 
 # The rows travel as one JSON array, so any number of them is one statement.
 JSON_ROWS = (
-    func.jsonb_to_recordset(cast(bindparam("rows_json", type_=Text), JSONB))
+    func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
     .table_valued(*(column(source.name, source.type) for source in STATE_COLUMNS))
     .render_derived(with_types=True)
 )

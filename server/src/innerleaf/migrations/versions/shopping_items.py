@@ -23,7 +23,7 @@ def upgrade() -> None:
         sa.Column("device_id", sa.Uuid(), nullable=True),
         sa.Column("quantities", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("alias_ids", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("receipts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("receipts", postgresql.JSON(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_shopping_items_user_id"), ondelete="CASCADE"
         ),
