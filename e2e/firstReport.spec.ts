@@ -30,6 +30,7 @@ test("a new user goes from sign-in to their report and food guide", async ({ pag
   await test.step("mark the kit as sent", async () => {
     await pressButton(page, "Mark as sent");
     await pressButton(page, "Confirm");
+    await pressButton(page, "Not now");
     await expect(page.getByText(/^Expected /)).toBeVisible();
     await pressButton(page, "Back");
     await expect(page.getByText("Sent today")).toBeVisible();
