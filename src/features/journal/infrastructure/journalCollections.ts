@@ -1,8 +1,17 @@
+import { z } from "zod";
+
 import { readData } from "@/shared/api/client";
 import { defineRecordCollection } from "@/shared/sync/recordCollection";
 
 import { type CheckIn, checkInSchema } from "../domain/checkIn";
-import { type PlantEntry, plantEntrySchema } from "../domain/plantEntry";
+import type { PlantEntry } from "../domain/plantEntry";
+
+const plantEntrySchema = z.object({
+  date: z.string(),
+  name: z.string(),
+  source: z.enum(["picker", "breakfast", "lunch", "dinner"]),
+  species: z.string(),
+});
 
 export const checkInCollection = defineRecordCollection<CheckIn>({
   name: "journal-check-ins",

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import type { Schemas } from "@/shared/api/types";
 
 export const PLAN_DAY_COUNT = 7;
 export const MEAL_TYPES = ["breakfast", "lunch", "dinner"] as const;
@@ -6,15 +6,7 @@ export const MAX_SERVINGS = 12;
 
 const DEFAULT_SERVINGS = 2;
 
-export const plannedMealSchema = z.object({
-  date: z.string(),
-  mealType: z.enum(MEAL_TYPES),
-  recipeId: z.int(),
-  servings: z.int(),
-  cooked: z.boolean(),
-});
-
-export type PlannedMeal = z.infer<typeof plannedMealSchema>;
+export type PlannedMeal = Schemas["PlannedMeal"];
 export type MealType = PlannedMeal["mealType"];
 export type MealSlot = Pick<PlannedMeal, "date" | "mealType">;
 

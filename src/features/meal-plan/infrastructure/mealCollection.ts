@@ -1,7 +1,17 @@
+import { z } from "zod";
+
 import { readData } from "@/shared/api/client";
 import { defineRecordCollection } from "@/shared/sync/recordCollection";
 
-import { type PlannedMeal, plannedMealSchema } from "../domain/plannedMeal";
+import { MEAL_TYPES, type PlannedMeal } from "../domain/plannedMeal";
+
+const plannedMealSchema = z.object({
+  date: z.string(),
+  mealType: z.enum(MEAL_TYPES),
+  recipeId: z.int(),
+  servings: z.int(),
+  cooked: z.boolean(),
+});
 
 export const mealCollection = defineRecordCollection<PlannedMeal>({
   name: "meal-plan",
