@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useProfile } from "@/features/account/application/profileQueries";
-import { formatDayAndDate } from "@/shared/format/dates";
 import { ShoppingListButton } from "@/features/shopping/ui/components/ShoppingListButton";
+import { formatDayAndDate } from "@/shared/format/dates";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
 import { useToday } from "@/shared/useToday";

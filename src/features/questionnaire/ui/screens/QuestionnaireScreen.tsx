@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { formatDate } from "@/shared/format/dates";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { Banner } from "@/shared/ui/Banner";
+import { Button } from "@/shared/ui/Button";
 import { ErrorState } from "@/shared/ui/EmptyState";
 import { FormScreen } from "@/shared/ui/Screen";
 import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
@@ -41,10 +42,16 @@ function SubmittedView({ questionnaire }: { questionnaire: Questionnaire }): Rea
       {submittedAt && (
         <Banner
           icon="lock-closed-outline"
-          message={`Submitted on ${formatDate(submittedAt)}. You can still change your diet and allergies in Settings.`}
+          message={`Submitted on ${formatDate(submittedAt)}. These answers are locked.`}
         />
       )}
       <AnswerList values={toFormValues(answers)} />
+      <Button
+        label="Change diet or allergies in Settings"
+        variant="link"
+        isCompact
+        onPress={() => router.push("/settings")}
+      />
     </FormScreen>
   );
 }
