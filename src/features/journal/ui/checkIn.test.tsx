@@ -15,6 +15,17 @@ async function answerRequiredQuestions() {
   await pressControl("radio", /^Type 3/);
 }
 
+async function saveOfflineAndCloseApp() {
+  const backend = createBackend();
+  backend.server.isReachable = false;
+  const app = await renderApp({ ...backend, url: "/journal/check-in" });
+  await answerRequiredQuestions();
+  await pressControl("button", "Save");
+  await screen.findByText("Check-in saved");
+  app.unmount();
+  return backend;
+}
+
 test("a check-in is saved with each symptom's severity", async () => {
   const backend = createBackend();
   await renderApp({ ...backend, url: "/journal/check-in" });
@@ -85,13 +96,7 @@ test("a stored check-in that loads late keeps the answer already given", async (
 });
 
 test("a check-in saved offline with an empty cache syncs after a restart", async () => {
-  const backend = createBackend();
-  backend.server.isReachable = false;
-  const app = await renderApp({ ...backend, url: "/journal/check-in" });
-  await answerRequiredQuestions();
-  await pressControl("button", "Save");
-  await screen.findByText("Check-in saved");
-  app.unmount();
+  const backend = await saveOfflineAndCloseApp();
 
   backend.server.isReachable = true;
   await renderApp({ ...backend, url: "/journal" });
@@ -100,13 +105,7 @@ test("a check-in saved offline with an empty cache syncs after a restart", async
 });
 
 test("the journal shows a check-in saved offline with an empty cache", async () => {
-  const backend = createBackend();
-  backend.server.isReachable = false;
-  const app = await renderApp({ ...backend, url: "/journal/check-in" });
-  await answerRequiredQuestions();
-  await pressControl("button", "Save");
-  await screen.findByText("Check-in saved");
-  app.unmount();
+  const backend = await saveOfflineAndCloseApp();
 
   await renderApp({ ...backend, url: "/journal" });
 
