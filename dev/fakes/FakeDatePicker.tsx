@@ -1,4 +1,3 @@
-
 import { addIsoDays, countDaysBetween, formatDate } from "@/shared/format/dates";
 import type { DatePickerProps } from "@/shared/services/datePicker";
 import { Chip } from "@/shared/ui/Chip";

@@ -4,7 +4,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-
 /** The sample data registers this kit. */
 const SAMPLE_KIT_CODE = "7KQ2M9XA4P";
 

@@ -2,7 +2,6 @@ import type { Ingredient } from "@/features/foods/domain/types";
 import { execFileSync } from "node:child_process";
 import path from "node:path";
 
-
 /** The server's ingredient reference. It needs the server's packages, but no running server. */
 export function readRealIngredients(): Ingredient[] {
   const json = execFileSync("poetry", ["run", "python", "-m", "dev.print_ingredients"], {

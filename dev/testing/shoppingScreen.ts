@@ -1,7 +1,6 @@
 import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-
 import { createBackend } from "./renderApp";
 import { buildShoppingItem } from "./shoppingFixtures";
 

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import { randomInt } from "node:crypto";
 
-
 import { computeCheckDigit } from "@/features/kits/domain/kitCode";
 import { readData } from "@/shared/api/client";
 

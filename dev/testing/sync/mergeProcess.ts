@@ -5,7 +5,6 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
-
 export interface MergeReply {
   result: Schemas["ShoppingSyncResult"];
   /** Every stored row, tombstones included. */

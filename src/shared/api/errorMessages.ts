@@ -19,7 +19,8 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   kit_not_found: "Code not found",
   kit_linked_to_another_user: "This kit is linked to another account",
   kit_already_received: "The lab has your kit now, so the link can’t be deleted.",
-  collection_date_out_of_range: "We can link a sample from the last 14 days. If yours is older, please contact support.",
+  collection_date_out_of_range:
+    "We can link a sample from the last 14 days. If yours is older, please contact support.",
   sent_date_out_of_range: "Choose a day between collecting your sample and today.",
   questionnaire_not_submitted: "Submit the questionnaire first.",
   questionnaire_locked: "These answers have already been submitted.",
