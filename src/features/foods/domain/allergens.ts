@@ -1,6 +1,6 @@
 import { ALLERGEN_PHRASES } from "./allergenNames";
 import type { Mention, ParsedText } from "./ingredientParser";
-import { isOverlapping } from "./phraseIndex";
+import { overlapsAny } from "./phraseIndex";
 import type { Allergen } from "./types";
 
 function listMentionAllergens({ ingredient, claims }: Mention): Allergen[] {
@@ -21,9 +21,9 @@ export function listAllergens({
     for (const allergen of listMentionAllergens(mention)) allergens.push(allergen);
   }
   if (!isUnrecognized) return allergens;
-  const knownSpans = [...mentions, ...ignoredSpans];
-  const namedAllergens = ALLERGEN_PHRASES.findAll(words)
-    .filter((match) => !knownSpans.some((span) => isOverlapping(span, match)))
-    .flatMap(({ value }) => value);
-  return [...allergens, ...namedAllergens];
+  for (const match of ALLERGEN_PHRASES.findAll(words)) {
+    if (overlapsAny(match, mentions) || overlapsAny(match, ignoredSpans)) continue;
+    allergens.push(...match.value);
+  }
+  return allergens;
 }

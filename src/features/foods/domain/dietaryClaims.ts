@@ -45,6 +45,7 @@ for (const [phrase, claim] of Object.entries(CLAIMS_BY_PHRASE)) {
 
 /** True for cheese and "vegan": such a product is a substitute whose contents are not known. */
 export function contradictsClaims(ingredient: Ingredient, claims: DietaryClaim[]): boolean {
+  if (claims.length === 0) return false;
   return claims.some(
     ({ absentAllergens, diets }) =>
       absentAllergens.some((allergen) => ingredient.allergens.includes(allergen)) ||

@@ -72,18 +72,22 @@ export function createExcludedFoodFinder(
     .flatMap((name) => splitFoodNames(name, reference))
     .map((name) => buildExcludedFood(name, reference));
 
-  function isInText(
-    food: ExcludedFood,
-    { words, mentions }: ParsedText,
-    allergens: Allergen[],
-  ): boolean {
-    return (
-      mentions.some(({ ingredient }) => reference.hasComponent(ingredient, food.isIngredient)) ||
-      food.allergens.some((allergen) => allergens.includes(allergen)) ||
-      (food.phrase?.findAll(words).some((match) => !findIgnoredSpan(words, match)) ?? false)
-    );
+  function isInText(food: ExcludedFood, text: ParsedText, allergens: Allergen[]): boolean {
+    for (const { ingredient } of text.mentions) {
+      if (reference.hasComponent(ingredient, food.isIngredient)) return true;
+    }
+    for (const allergen of food.allergens) {
+      if (allergens.includes(allergen)) return true;
+    }
+    const matches = food.phrase?.findAll(text.words);
+    return matches?.some((match) => !findIgnoredSpan(text.words, match)) ?? false;
   }
 
-  return (text, allergens) =>
-    excludedFoods.filter((food) => isInText(food, text, allergens)).map(({ name }) => name);
+  return (text, allergens) => {
+    const foundNames: string[] = [];
+    for (const food of excludedFoods) {
+      if (isInText(food, text, allergens)) foundNames.push(food.name);
+    }
+    return foundNames;
+  };
 }

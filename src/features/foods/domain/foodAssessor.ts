@@ -24,10 +24,11 @@ function suitsDiet({ ingredient, claims }: Mention, dietType: DietType): boolean
 }
 
 function findWorstFood(foods: FoodScore[]): FoodScore | null {
-  return foods.reduce<FoodScore | null>(
-    (worst, food) => (worst && worst.score <= food.score ? worst : food),
-    null,
-  );
+  let worstFood: FoodScore | null = null;
+  for (const food of foods) {
+    if (!worstFood || food.score < worstFood.score) worstFood = food;
+  }
+  return worstFood;
 }
 
 /**
@@ -48,7 +49,7 @@ export function createFoodAssessor(
     const allergyConflicts: string[] = [];
     let isOutsideDiet = false;
 
-    for (const name of [text].concat(otherNames)) {
+    for (const name of [text, ...otherNames]) {
       for (const mention of name.mentions) {
         if (dietType && !suitsDiet(mention, dietType)) isOutsideDiet = true;
         if (mention.claims.length > 0) continue;

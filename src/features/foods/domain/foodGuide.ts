@@ -1,8 +1,10 @@
 import { createFoodAssessor, hasAllergies } from "./foodAssessor";
 import { type ParsedText, parseIngredientText } from "./ingredientParser";
-import { IngredientReference } from "./ingredientReference";
+import { getIngredientReference } from "./ingredientReference";
 import { LabFoods } from "./labFoods";
 import type { DietaryRestrictions, FoodAssessment, FoodScore, Ingredient } from "./types";
+
+type FoodLookups = Pick<FoodGuide, "assessText" | "assessFood" | "findIngredient" | "findFood">;
 
 /** One user's food scores, allergies and diet, applied to the ingredient reference. */
 export interface FoodGuide {
@@ -35,14 +37,13 @@ function memoize<Key>(assess: (key: Key) => FoodAssessment): (key: Key) => FoodA
   };
 }
 
-/** `foodScores` is null for a user without a report. */
-export function createFoodGuide(
-  foodScores: FoodScore[] | null,
+function createFoodLookups(
+  foodScores: FoodScore[],
   ingredients: Ingredient[],
   restrictions: DietaryRestrictions,
-): FoodGuide {
-  const reference = new IngredientReference(ingredients);
-  const labFoods = new LabFoods(foodScores ?? [], reference);
+): FoodLookups {
+  const reference = getIngredientReference(ingredients);
+  const labFoods = new LabFoods(foodScores, reference);
   const assess = createFoodAssessor(restrictions, reference);
 
   /** A lab food can have an allergen that only one of its aliases shows. */
@@ -69,14 +70,35 @@ export function createFoodGuide(
   }
 
   return {
+    assessText: memoize(assessText),
+    assessFood: memoize(assessFood),
+    findIngredient: (name) => reference.findIngredient(name),
+    findFood: (name) => labFoods.findFood(name),
+  };
+}
+
+/**
+ * `foodScores` is null for a user without a report. The names are indexed at the first lookup, so a
+ * screen that only holds the guide does not wait for that.
+ */
+export function createFoodGuide(
+  foodScores: FoodScore[] | null,
+  ingredients: Ingredient[],
+  restrictions: DietaryRestrictions,
+): FoodGuide {
+  let lookups: FoodLookups | undefined;
+  const getLookups = (): FoodLookups =>
+    (lookups ??= createFoodLookups(foodScores ?? [], ingredients, restrictions));
+
+  return {
     hasReport: foodScores !== null,
     foodScores: foodScores ?? [],
     ingredients,
     restrictions,
     hasAllergies: hasAllergies(restrictions),
-    assessText: memoize(assessText),
-    assessFood: memoize(assessFood),
-    findIngredient: (name) => reference.findIngredient(name),
-    findFood: (name) => labFoods.findFood(name),
+    assessText: (text) => getLookups().assessText(text),
+    assessFood: (food) => getLookups().assessFood(food),
+    findIngredient: (name) => getLookups().findIngredient(name),
+    findFood: (name) => getLookups().findFood(name),
   };
 }

@@ -1,5 +1,5 @@
 import { parseIngredientText } from "./ingredientParser";
-import { IngredientReference } from "./ingredientReference";
+import { getIngredientReference } from "./ingredientReference";
 import { LabFoods } from "./labFoods";
 import type { FoodScore, Ingredient } from "./types";
 
@@ -8,7 +8,7 @@ export function createFoodMatcher(
   foodScores: FoodScore[],
   ingredients: Ingredient[],
 ): (ingredientName: string) => FoodScore[] {
-  const reference = new IngredientReference(ingredients);
+  const reference = getIngredientReference(ingredients);
   const labFoods = new LabFoods(foodScores, reference);
   return (ingredientName) => labFoods.matchFoods(parseIngredientText(ingredientName, reference));
 }

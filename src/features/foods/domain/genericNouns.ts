@@ -29,6 +29,7 @@ export function mergeGenericNouns(
   matches: IngredientMatch[],
   reference: IngredientReference,
 ): IngredientMatch[] {
+  if (matches.length < 2) return matches;
   const merged: IngredientMatch[] = [];
   for (const match of matches) {
     const previous = merged[merged.length - 1];

@@ -1,7 +1,7 @@
 import { CLAIM_PHRASES, contradictsClaims, type DietaryClaim } from "./dietaryClaims";
 import { mergeGenericNouns } from "./genericNouns";
 import type { IngredientReference } from "./ingredientReference";
-import { isOverlapping, type PhraseMatch, selectLongestSpans, type Span } from "./phraseIndex";
+import { overlapsAny, type PhraseMatch, selectLongestSpans, type Span } from "./phraseIndex";
 import { isPreparationWord } from "./preparationWords";
 import { expandSharedHeads } from "./sharedHeads";
 import type { Ingredient } from "./types";
@@ -37,8 +37,8 @@ function hasConjunction(words: string[], start: number, end: number): boolean {
 
 /** In "3 cloves garlic" and "garlic, 3 cloves" the clove is a unit, not the spice. */
 function isGarlicUnit(words: string[], { start, end }: Span): boolean {
-  const garlicIndex = words.indexOf("garlic");
-  if (words[end - 1] !== "clove" || garlicIndex < 0) return false;
+  const garlicIndex = words[end - 1] === "clove" ? words.indexOf("garlic") : -1;
+  if (garlicIndex < 0) return false;
   if (garlicIndex >= end) return !hasConjunction(words, end, garlicIndex);
   // "garlic and cloves" and "garlic, ground cloves" name the spice.
   return garlicIndex < start && end - start === 1 && !CONJUNCTIONS.has(words[start - 1] ?? "");
@@ -54,7 +54,9 @@ export function findIgnoredSpan(words: string[], match: Span): Span | undefined 
 
 /** The claims that are not part of a known phrase, as that in "gluten-free pasta" is. */
 function findClaims(words: string[], matches: Span[]): PhraseMatch<DietaryClaim>[] {
-  return selectLongestSpans(CLAIM_PHRASES.findAll(words)).filter(
+  const claims = CLAIM_PHRASES.findAll(words);
+  if (claims.length === 0) return claims;
+  return selectLongestSpans(claims).filter(
     (claim) =>
       (words[claim.end - 1] !== "free" || isAbsenceWord(words, claim.end - 1)) &&
       !matches.some(({ start, end }) => start <= claim.start && claim.end <= end),
@@ -68,6 +70,7 @@ function buildMentions(
   claimMatches: PhraseMatch<DietaryClaim>[],
 ): Mention[] {
   return matches.map(({ value: ingredient, start, end }, index) => {
+    if (claimMatches.length === 0) return { ingredient, start, end, claims: [] };
     const previousEnd = matches[index - 1]?.end ?? 0;
     const claims = claimMatches
       .filter((claim) => previousEnd <= claim.start && claim.end <= start)
@@ -77,28 +80,34 @@ function buildMentions(
   });
 }
 
-function isIndexInSpans(index: number, spans: Span[]): boolean {
-  return spans.some(({ start, end }) => start <= index && index < end);
+function hasUnknownWord(words: string[], mentions: Span[], ignoredSpans: Span[]): boolean {
+  for (let start = 0; start < words.length; start++) {
+    if (isPreparationWord(words[start]!)) continue;
+    const span = { start, end: start + 1 };
+    if (!overlapsAny(span, mentions) && !overlapsAny(span, ignoredSpans)) return true;
+  }
+  return false;
 }
 
 function parseFreeText(words: string[], reference: IngredientReference): ParsedText {
   const matches = selectLongestSpans(reference.phrases.findAll(words));
   const claims = findClaims(words, matches);
-  const ignoredSpans = [
-    ...claims,
-    ...matches.flatMap((match) => findIgnoredSpan(words, match) ?? []),
-  ];
-  const foodMatches = matches.filter(
-    (match) => !ignoredSpans.some((span) => isOverlapping(span, match)),
-  );
+  const ignoredSpans: Span[] = [...claims];
+  for (const match of matches) {
+    const span = findIgnoredSpan(words, match);
+    if (span) ignoredSpans.push(span);
+  }
+  const foodMatches =
+    ignoredSpans.length > 0
+      ? matches.filter((match) => !overlapsAny(match, ignoredSpans))
+      : matches;
   const singleFoods = mergeGenericNouns(words, foodMatches, reference);
   const mentions = buildMentions(words, expandSharedHeads(words, singleFoods, reference), claims);
-  const knownSpans = [...mentions, ...ignoredSpans];
   // Preparation words alone can name a food too: "2 whites", "jumbo shells".
   const isUnrecognized =
     mentions.length === 0 ||
     mentions.some((mention) => mention.claims.length > 0) ||
-    words.some((word, index) => !isPreparationWord(word) && !isIndexInSpans(index, knownSpans));
+    hasUnknownWord(words, mentions, ignoredSpans);
   return { words, mentions, ignoredSpans, isUnrecognized };
 }
 

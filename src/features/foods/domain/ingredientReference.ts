@@ -36,3 +36,13 @@ export class IngredientReference {
     return false;
   }
 }
+
+// Keyed by the cached response, so an entry is released with the account's query cache.
+const referencesByResponse = new WeakMap<Ingredient[], IngredientReference>();
+
+/** Indexes `ingredients` once, however many reports and screens use them. */
+export function getIngredientReference(ingredients: Ingredient[]): IngredientReference {
+  const reference = referencesByResponse.get(ingredients) ?? new IngredientReference(ingredients);
+  referencesByResponse.set(ingredients, reference);
+  return reference;
+}

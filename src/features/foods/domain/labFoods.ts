@@ -29,6 +29,10 @@ function isInside(inner: Span, outer: Span): boolean {
   );
 }
 
+function isInsideAny(inner: Span, others: Span[]): boolean {
+  return others.length > 0 && others.some((outer) => isInside(inner, outer));
+}
+
 /** The foods of one report, linked to the reference entries that they name. */
 export class LabFoods {
   private readonly foodsByNamedIngredient = new Map<Ingredient, FoodScore[]>();
@@ -54,9 +58,9 @@ export class LabFoods {
     for (const words of listWordOrders(name)) {
       const ingredient = this.reference.phrases.get(words);
       if (ingredient) {
-        foodsByIngredient.set(ingredient, (foodsByIngredient.get(ingredient) ?? []).concat(food));
+        foodsByIngredient.set(ingredient, [...(foodsByIngredient.get(ingredient) ?? []), food]);
       } else {
-        this.labPhrases.set(words, (this.labPhrases.get(words) ?? []).concat(food));
+        this.labPhrases.set(words, [...(this.labPhrases.get(words) ?? []), food]);
       }
     }
   }
@@ -88,7 +92,7 @@ export class LabFoods {
   matchFoods(parsedText: ParsedText, labPhrases = this.findLabPhrases(parsedText)): FoodScore[] {
     const foods: FoodScore[] = [];
     for (const mention of parsedText.mentions) {
-      if (labPhrases.some((phrase) => isInside(mention, phrase))) continue;
+      if (isInsideAny(mention, labPhrases)) continue;
       for (const food of this.resolveFoods(mention.ingredient, mention.claims))
         addDistinct(foods, food);
     }

@@ -63,5 +63,5 @@ const PREPARATION_WORDS = new Set([
 
 /** `word` is an element of the result of splitWords. */
 export function isPreparationWord(word: string): boolean {
-  return PREPARATION_WORDS.has(word) || /^\d/.test(word);
+  return PREPARATION_WORDS.has(word) || (word[0]! >= "0" && word[0]! <= "9");
 }

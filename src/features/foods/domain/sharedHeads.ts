@@ -48,6 +48,7 @@ export function expandSharedHeads(
   matches: IngredientMatch[],
   reference: IngredientReference,
 ): IngredientMatch[] {
+  if (!words.includes("or")) return matches;
   const alternatives = matches.flatMap((match) => findAlternatives(words, match, reference));
   if (alternatives.length === 0) return matches;
   return matches

@@ -18,7 +18,7 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = {
 // Letters of every script, and emoji, are words, so that text in them counts as unrecognized.
 const TOKEN = /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u2c00-\ufdff]+|\d+|[,;:()[\]/&+\n]/g;
 const SEPARATORS = new Set(",;:()[]/&+\n");
-const INFLECTED_ENDINGS = new Set("sey");
+const PLURAL_E_ENDING = /(?:ch|sh|ss|x|o|i)e$/;
 const IRREGULAR_STEMS = new Map([
   ["leaves", "leaf"],
   ["halves", "half"],
@@ -36,23 +36,23 @@ function foldText(text: string): string {
     .replace(/[æœøłđðþıß]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter);
 }
 
+function removePluralEnding(token: string): string {
+  if (token.length < 4 || !token.endsWith("s") || token.endsWith("ss")) return token;
+  return DISTINCT_PLURALS.has(token) ? token : (IRREGULAR_STEMS.get(token) ?? token.slice(0, -1));
+}
+
 /** Gives a singular and its plural the same form: "berry" and "berries" are both "berri". */
 function computeStem(token: string): string {
   if (SEPARATORS.has(token)) return SEPARATOR;
-  if (!INFLECTED_ENDINGS.has(token.slice(-1)) || DISTINCT_PLURALS.has(token)) return token;
-  return (
-    IRREGULAR_STEMS.get(token) ??
-    token
-      .replace(/(..[^s])s$/, "$1")
-      .replace(/(ch|sh|ss|x|o|i)e$/, "$1")
-      .replace(/(..)y$/, "$1i")
-  );
+  const singular = removePluralEnding(token);
+  if (singular.endsWith("e") && PLURAL_E_ENDING.test(singular)) return singular.slice(0, -1);
+  return singular.length > 2 && singular.endsWith("y") ? `${singular.slice(0, -1)}i` : singular;
 }
 
 /** `chunk` holds no space. */
 function splitChunk(chunk: string): string[] {
-  const tokens = PLAIN_WORD.test(chunk) ? [chunk.toLowerCase()] : foldText(chunk).match(TOKEN);
-  return (tokens ?? []).map(computeStem);
+  if (PLAIN_WORD.test(chunk)) return [computeStem(chunk.toLowerCase())];
+  return (foldText(chunk).match(TOKEN) ?? []).map(computeStem);
 }
 
 // Regular expressions are slow on Hermes, and most chunks occur in many names.
@@ -73,13 +73,13 @@ export function splitWords(text: string): string[] {
 }
 
 /** After another word, "peppers" is an ordinary plural: "red peppers" is "red pepper". */
-export function joinWords(words: string[]): string {
-  if (words.length === 1) return words[0]!;
-  const key = words.join(" ");
-  return words.includes("peppers") ? key.replace(" peppers", " pepper") : key;
+export function toFollowingWord(word: string): string {
+  return word === "peppers" ? "pepper" : word;
 }
 
 /** Equal for two spellings of one name, such as "Jalapeños" and "jalapeno". */
 export function toPhraseKey(text: string): string {
-  return joinWords(splitWords(text));
+  return splitWords(text)
+    .map((word, index) => (index === 0 ? word : toFollowingWord(word)))
+    .join(" ");
 }

@@ -16,7 +16,7 @@ import {
   MAX_EXCLUDED_FOOD_LENGTH,
 } from "../../domain/excludedFoods";
 import { createFoodSearch } from "../../domain/foodSearch";
-import { IngredientReference } from "../../domain/ingredientReference";
+import { getIngredientReference } from "../../domain/ingredientReference";
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -27,7 +27,7 @@ interface ExcludedFoodsFieldProps {
 
 export function ExcludedFoodsField({ value, onChange }: ExcludedFoodsFieldProps): ReactNode {
   const { data: ingredients } = useIngredients();
-  const reference = useMemo(() => new IngredientReference(ingredients ?? []), [ingredients]);
+  const reference = useMemo(() => getIngredientReference(ingredients ?? []), [ingredients]);
   const searchIngredients = useMemo(() => createFoodSearch(ingredients ?? []), [ingredients]);
   // Typed text is part of `value` at once, so Continue or Save cannot drop an allergy.
   const [draft, setDraft] = useState({ text: "", names: [] as string[] });
