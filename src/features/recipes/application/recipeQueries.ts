@@ -12,6 +12,7 @@ import { UNSTORED_RESOURCE } from "@/shared/api/queryClient";
 
 import { useSyncedFavourites } from "./favouriteQueries";
 import type { RecipeDetail, RecipeIndex } from "../domain/recipe";
+import { fetchRecipeIndex } from "../infrastructure/fetchRecipeIndex";
 
 const INDEX_STALE_TIME_MS = 60 * 60_000;
 const SEARCH_CACHE_TIME_MS = 60_000;
@@ -20,7 +21,7 @@ export function useRecipeIndex(): UseQueryResult<RecipeIndex> {
   const api = useApi();
   return useQuery({
     queryKey: ["recipe-index"],
-    queryFn: () => readData(api.GET("/v1/recipes/index")),
+    queryFn: ({ client, queryKey }) => fetchRecipeIndex(api, client.getQueryData(queryKey)),
     staleTime: INDEX_STALE_TIME_MS,
   });
 }

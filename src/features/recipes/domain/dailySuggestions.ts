@@ -3,7 +3,6 @@ import { parseISO } from "date-fns/parseISO";
 
 import { getScoreGroup } from "@/features/foods/domain/labels";
 
-import { hashInteger } from "./hash";
 import { compareByScore, type RankedCatalog, type RankedRecipe } from "./rankedCatalog";
 
 export const SUGGESTION_COUNT = 4;
@@ -26,7 +25,7 @@ export function selectDailySuggestions(catalog: RankedCatalog, isoDate: string):
   const pool = catalog.recipes
     .filter(isSuggestible)
     .slice(0, POOL_SIZE)
-    .sort((first, second) => hashInteger(first.recipe.id) - hashInteger(second.recipe.id));
+    .sort((first, second) => first.idHash - second.idHash);
   const startIndex = differenceInCalendarDays(parseISO(isoDate), EPOCH) * SUGGESTION_COUNT;
   return pool
     .slice(0, SUGGESTION_COUNT)

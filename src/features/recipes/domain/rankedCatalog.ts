@@ -8,6 +8,8 @@ import { assessRecipe, type RecipeAssessment } from "./recipeAssessment";
 export interface RankedRecipe {
   recipe: RecipeIndexEntry;
   assessment: RecipeAssessment;
+  /** Orders equal scores. Ids run cuisine by cuisine, so a hash of the id mixes the cuisines. */
+  idHash: number;
 }
 
 export interface RankedCatalog {
@@ -20,11 +22,9 @@ export interface RankedCatalog {
   recipesById: ReadonlyMap<number, RankedRecipe>;
 }
 
-/** Ids run cuisine by cuisine, so ties are ordered by hash to mix the cuisines. */
 export function compareByScore(first: RankedRecipe, second: RankedRecipe): number {
   return (
-    (second.assessment.score ?? -1) - (first.assessment.score ?? -1) ||
-    hashInteger(first.recipe.id) - hashInteger(second.recipe.id)
+    (second.assessment.score ?? -1) - (first.assessment.score ?? -1) || first.idHash - second.idHash
   );
 }
 
@@ -37,6 +37,7 @@ export function rankCatalog(index: RecipeIndex, guide: FoodGuide): RankedCatalog
     const rankedRecipes = entries.map((recipe) => ({
       recipe,
       assessment: assessRecipe(recipe.ingredientIndexes.map(getNameAssessment)),
+      idHash: hashInteger(recipe.id),
     }));
     for (const rankedRecipe of rankedRecipes) recipesById.set(rankedRecipe.recipe.id, rankedRecipe);
     return rankedRecipes.sort(compareByScore);
