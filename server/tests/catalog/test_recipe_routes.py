@@ -45,8 +45,8 @@ def test_index_stores_each_ingredient_name_once(load_recipes, get_index):
 
     index = get_index()
 
-    assert index["ingredientNames"] == ["leeks", "water", "olive oil", "salt"]
-    assert [recipe["ingredientIndexes"] for recipe in index["recipes"]] == [[0, 1, 2, 3], [3, 1, 2]]
+    assert index["ingredientNames"] == ["salt", "olive oil", "water", "leeks"]
+    assert [recipe["ingredientIndexes"] for recipe in index["recipes"]] == [[3, 2, 1, 0], [0, 2, 1]]
 
 
 def test_detail_has_parsed_ingredients(get_detail, recipe_id):

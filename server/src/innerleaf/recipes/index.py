@@ -1,6 +1,7 @@
 """The compact index of the whole catalog, built once per revision in each API process."""
 
 import asyncio
+from collections import Counter
 from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
@@ -25,15 +26,19 @@ SELECT_INDEX_ROWS = select(
 ).order_by(Recipe.id)
 
 
+def list_ingredient_names(rows: Sequence[RowMapping]) -> list[str]:
+    """Most used first, then alphabetical, which compresses better than the order of appearance."""
+    use_counts = Counter(name for row in rows for name in row["ingredient_names"])
+    return sorted(use_counts, key=lambda name: (-use_counts[name], name))
+
+
 def build_index_json(rows: Sequence[RowMapping]) -> CachedJson:
-    indexes_by_name: dict[str, int] = {}
+    indexes_by_name = {name: index for index, name in enumerate(list_ingredient_names(rows))}
     recipes: list[RecipeIndexEntry] = []
     archived_recipes: list[RecipeIndexEntry] = []
     for row in rows:
-        ingredient_indexes = [
-            indexes_by_name.setdefault(name, len(indexes_by_name))
-            for name in dict.fromkeys(row["ingredient_names"])
-        ]
+        names = dict.fromkeys(row["ingredient_names"])
+        ingredient_indexes = [indexes_by_name[name] for name in names]
         entry = RecipeIndexEntry.model_validate({**row, "ingredient_indexes": ingredient_indexes})
         (archived_recipes if row["archived"] else recipes).append(entry)
     index = RecipeIndex(

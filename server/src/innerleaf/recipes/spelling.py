@@ -10,6 +10,8 @@ MIN_CORRECTION_SIMILARITY = 0.75
 
 # Every word with a given prefix sorts below that prefix followed by U+10FFFF. Trigrams miss two
 # swapped letters in a short word, so edit distance adds candidates with the same first letter.
+# CASE tests the lengths before the edit distance. With `:words` in a subquery, PostgreSQL reuses
+# one plan instead of planning for each array.
 SELECT_CANDIDATES = text("""
     SELECT typed.word,
         ARRAY(
@@ -23,12 +25,12 @@ SELECT_CANDIDATES = text("""
                 UNION
                 SELECT word, frequency FROM search_words
                 WHERE word >= left(typed.word, 1) AND word < left(typed.word, 1) || chr(1114111)
-                    AND length(word) = length(typed.word) AND length(word) <= 8
-                    AND levenshtein(word, left(typed.word, 8)) <= 2
+                    AND CASE WHEN length(word) = length(typed.word) AND length(word) <= 8
+                        THEN levenshtein(word, typed.word) <= 2 END
             ) AS candidates
             ORDER BY frequency DESC, word LIMIT 20
         ) AS similar_words
-    FROM unnest(CAST(:words AS text[])) AS typed(word)
+    FROM unnest((SELECT CAST(:words AS text[]))) AS typed(word)
     WHERE NOT EXISTS (SELECT FROM search_words WHERE word = typed.word)
 """)
 
@@ -54,8 +56,13 @@ async def suggest_spellings(
 
 def select_correction(word: str, candidates: list[str]) -> str | None:
     """Return the most similar candidate, and the earliest of equally similar ones."""
-    if len(word) < MIN_CORRECTABLE_LENGTH or not candidates:
+    if len(word) < MIN_CORRECTABLE_LENGTH:
         return None
-    similarities = {other: SequenceMatcher(None, word, other).ratio() for other in candidates}
-    closest_word = max(candidates, key=lambda candidate: similarities[candidate])
-    return closest_word if similarities[closest_word] >= MIN_CORRECTION_SIMILARITY else None
+    correction, highest_similarity = None, 0.0
+    matcher = SequenceMatcher(b=word)
+    for candidate in candidates:
+        matcher.set_seq1(candidate)
+        # quick_ratio is an upper bound of ratio, at a fraction of its cost.
+        if matcher.quick_ratio() > highest_similarity and matcher.ratio() > highest_similarity:
+            correction, highest_similarity = candidate, matcher.ratio()
+    return correction if highest_similarity >= MIN_CORRECTION_SIMILARITY else None
