@@ -54,6 +54,18 @@ test("a response that cannot be read from storage is refetched", async () => {
   expect(await loadQuery(["kits"], ["fetched"])).toEqual(["fetched"]);
 });
 
+test("a stored response outlasts an I/O error while the server is unreachable", async () => {
+  const { storage, fileStorage, loadQuery } = createDevice();
+  await loadQuery(["kits"], ["stored"]);
+  jest.spyOn(storage, "getItem").mockRejectedValueOnce(new Error("Disk I/O error"));
+  await createQueryClient(storage, fileStorage).prefetchQuery({
+    queryKey: ["kits"],
+    queryFn: () => Promise.reject(new Error("Network request failed")),
+  });
+
+  expect(await loadQuery(["kits"], ["fetched"])).toEqual(["stored"]);
+});
+
 test("keys that differ only in punctuation are stored apart", async () => {
   const { loadQuery } = createDevice();
   await loadQuery(["reports", "a_b"], "first");

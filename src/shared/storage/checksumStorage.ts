@@ -17,7 +17,8 @@ export function createChecksumStorage(storage: KeyValueStorage): KeyValueStorage
   const executeInOrder = createSerialExecutor();
   return {
     async getItem(key) {
-      const storedText = await storage.getItem(await computeDigest(key));
+      // The query persister removes an entry whose read rejects, so an I/O error is a cache miss.
+      const storedText = await storage.getItem(await computeDigest(key)).catch(() => null);
       if (storedText === null) return null;
       const value = storedText.slice(DIGEST_LENGTH);
       return storedText.startsWith(await computeDigest(key + value)) ? value : null;

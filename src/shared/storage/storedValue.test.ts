@@ -24,9 +24,11 @@ test.each(["{", "null", '{"version":2,"value":{"age":34}}', '{"version":1,"value
   },
 );
 
-test("a value that storage fails to read is read as missing", async () => {
+test("an I/O error is not read as a missing value", async () => {
   const storage = createMemoryStorage();
-  jest.spyOn(storage, "getItem").mockRejectedValue(new Error("Row too big"));
+  jest.spyOn(storage, "getItem").mockRejectedValue(new Error("Disk I/O error"));
 
-  expect(await createStoredValue(storage, "draft", schema).read()).toBeUndefined();
+  await expect(createStoredValue(storage, "draft", schema).read()).rejects.toThrow(
+    "Disk I/O error",
+  );
 });

@@ -5,10 +5,11 @@ import type { KeyValueStorage } from "./keyValueStorage";
 const FORMAT_VERSION = 1;
 
 export interface StoredValue<Value> {
-  /** Resolves to undefined if the value is missing, unreadable or damaged. */
+  /**
+   * Resolves to undefined if the value is missing or invalid. Rejects on an I/O error, after which
+   * the value may be intact and must not be overwritten or removed.
+   */
   read(): Promise<Value | undefined>;
-  /** Like `read`, but rejects if the storage fails, for a caller that must not act on a miss. */
-  readOrThrow(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
 }
@@ -21,7 +22,7 @@ export function createStoredValue<Value>(
 ): StoredValue<Value> {
   const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: schema });
 
-  async function readOrThrow(): Promise<Value | undefined> {
+  async function read(): Promise<Value | undefined> {
     const json = await storage.getItem(key);
     try {
       return json === null ? undefined : envelopeSchema.parse(JSON.parse(json)).value;
@@ -31,8 +32,7 @@ export function createStoredValue<Value>(
   }
 
   return {
-    read: () => readOrThrow().catch(() => undefined),
-    readOrThrow,
+    read,
     write: (value) => storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value })),
     remove: () => storage.removeItem(key),
   };

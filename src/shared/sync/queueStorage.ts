@@ -20,6 +20,8 @@ export interface QueueStorage {
  * Stores each call of `appendEntries` as one numbered segment that is never rewritten, so a write
  * costs the same however long the queue is, and damage to one segment leaves the others intact.
  * A segment stays until all its entries are removed; a restart before that repeats some of them.
+ *
+ * Rejects on an I/O error: skipping that segment would later replay its edits after newer ones.
  */
 export async function openQueueStorage(
   storage: ListableStorage,

@@ -92,6 +92,16 @@ test.each(["{", "[]", '{"version":1,"value":[{"channelName":"first","change":"te
   },
 );
 
+test("an I/O error at start-up loses no stored edit", async () => {
+  const storage = await storeEdits([1], [2], [3]);
+  jest.spyOn(storage, "getItem").mockRejectedValueOnce(new Error("Disk I/O error"));
+  await expect(openQueue(storage)).rejects.toThrow("Disk I/O error");
+
+  const { getPendingChanges } = await openQueue(storage);
+
+  expect(getPendingChanges()).toEqual([1, 2, 3]);
+});
+
 test("a change that cannot be stored is reported and still sent", async () => {
   const { queue, channel, storage } = await openQueue();
   jest.spyOn(storage, "setItem").mockRejectedValue(new Error("Disk full"));

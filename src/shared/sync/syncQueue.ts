@@ -30,7 +30,7 @@ interface SyncQueueOptions {
   storage: ListableStorage;
   channels: SyncChannel<unknown>[];
   context: SyncContext;
-  /** Called when the server refuses a change for good, or when a stored one is unreadable. */
+  /** Called when the server refuses a change for good, or when a stored one is invalid. */
   onRejected(): void;
 }
 

@@ -16,7 +16,7 @@ export function getNoticeMessage(notice: SessionNotice): string {
     case "accountDeleted":
       return "Your account and its data have been deleted.";
     case "restoreFailed":
-      return "We couldn’t read your saved sign-in on this phone. Try again, or sign in below.";
+      return "We couldn’t read what is saved on this phone. Try again, or sign in below.";
     case "eraseFailed":
       return "You are signed out, but we couldn’t remove everything from this phone. Deleting the app removes the rest.";
   }

@@ -28,7 +28,7 @@ export function createRevocationQueue(services: Services): RevocationQueue {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadTokens(): Promise<void> {
-    (await storedTokens.readOrThrow())?.forEach((token) => pendingTokens.add(token));
+    (await storedTokens.read())?.forEach((token) => pendingTokens.add(token));
   }
 
   async function revokeToken(token: string): Promise<void> {

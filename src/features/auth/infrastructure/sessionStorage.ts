@@ -23,10 +23,7 @@ export function createSessionStorage(
   const storedUserId = createStoredValue(appStorage, "session-user-id", z.string());
   return {
     async read() {
-      const [session, userId] = await Promise.all([
-        storedSession.readOrThrow(),
-        storedUserId.readOrThrow(),
-      ]);
+      const [session, userId] = await Promise.all([storedSession.read(), storedUserId.read()]);
       return session && { session, isOrphaned: session.userId !== userId };
     },
     async write(session) {

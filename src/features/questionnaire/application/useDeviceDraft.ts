@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 
 import { useAccountScope } from "@/shared/account/accountScope";
+import type { Loadable } from "@/shared/api/loadable";
 
 import type { Questionnaire } from "./questionnaireQueries";
 import type { FormValues } from "../domain/formValues";
@@ -13,19 +14,24 @@ export interface DeviceDraftState extends DeviceDraft {
   setStepIndex(stepIndex: number): void;
 }
 
-/** The draft on this device, which is stored at each change. Undefined while it is being read. */
-export function useDeviceDraft(questionnaire: Questionnaire): DeviceDraftState | undefined {
+/** The draft on this device, which is stored at each change once it has been read. */
+export function useDeviceDraft(questionnaire: Questionnaire): Loadable<DeviceDraftState> {
   const { storage } = useAccountScope();
   const { kitCode } = questionnaire;
   const draftStorage = useMemo(() => createDraftStorage(storage, kitCode), [storage, kitCode]);
   const [initialStepIndex] = useState(findInitialStepIndex(questionnaire));
   const [draft, setDraft] = useState<DeviceDraft>();
+  const [readError, setReadError] = useState<unknown>(null);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
-  useEffect(() => {
+  const loadDraft = useCallback(() => {
     const emptyDraft = { edits: {}, stepIndex: initialStepIndex };
-    void draftStorage.read().then((storedDraft) => setDraft(storedDraft ?? emptyDraft));
+    return draftStorage
+      .read()
+      .then((storedDraft) => setDraft(storedDraft ?? emptyDraft), setReadError);
   }, [draftStorage, initialStepIndex]);
+
+  useEffect(() => void loadDraft(), [loadDraft]);
 
   useEffect(() => {
     if (!draft) return;
@@ -35,12 +41,12 @@ export function useDeviceDraft(questionnaire: Questionnaire): DeviceDraftState |
     );
   }, [draftStorage, draft]);
 
-  if (!draft) return undefined;
-  return {
+  const data: DeviceDraftState | undefined = draft && {
     ...draft,
     hasWriteFailed,
     editValues: (edits) =>
       setDraft((latest = draft) => ({ ...latest, edits: { ...latest.edits, ...edits } })),
     setStepIndex: (stepIndex) => setDraft((latest = draft) => ({ ...latest, stepIndex })),
   };
+  return { data, error: readError, refetch: loadDraft };
 }

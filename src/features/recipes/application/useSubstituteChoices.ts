@@ -15,6 +15,17 @@ interface SubstituteChoicesState {
   chooseSubstitute(ingredientName: string, substituteName: string | null): void;
 }
 
+function applyChoice(
+  choices: SubstituteChoices,
+  ingredientName: string,
+  substituteName: string | null,
+): SubstituteChoices {
+  const nextChoices = { ...choices };
+  if (substituteName === null) delete nextChoices[ingredientName];
+  else nextChoices[ingredientName] = substituteName;
+  return nextChoices;
+}
+
 /** Kept on the device, so that the swaps the user shopped for still apply when they cook. */
 export function useSubstituteChoices(recipeId: number): SubstituteChoicesState {
   const { storage } = useAccountScope();
@@ -25,18 +36,22 @@ export function useSubstituteChoices(recipeId: number): SubstituteChoicesState {
   const [choices, setChoices] = useState<SubstituteChoices>({});
 
   useEffect(() => {
-    void storedChoices.read().then((value) => setChoices(value ?? {}));
+    storedChoices.read().then(
+      (value) => setChoices(value ?? {}),
+      () => showToast({ message: "We couldn’t load your saved swaps." }),
+    );
   }, [storedChoices]);
 
   return {
     choices,
     chooseSubstitute(ingredientName, substituteName) {
-      const nextChoices = { ...choices };
-      if (substituteName === null) delete nextChoices[ingredientName];
-      else nextChoices[ingredientName] = substituteName;
-      setChoices(nextChoices);
+      setChoices(applyChoice(choices, ingredientName, substituteName));
+      // `choices` lacks the stored swaps if their read failed, so the write starts from storage.
       storedChoices
-        .write(nextChoices)
+        .read()
+        .then((value = {}) =>
+          storedChoices.write(applyChoice(value, ingredientName, substituteName)),
+        )
         .catch(() => showToast({ message: "We couldn’t save that swap for next time." }));
     },
   };

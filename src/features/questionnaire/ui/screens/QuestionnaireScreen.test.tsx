@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "expo-router/testing-library";
 
 import type { Schemas } from "@/shared/api/types";
@@ -22,6 +23,16 @@ async function renderQuestionnaire(stored?: Partial<Schemas["KitQuestionnaire"]>
   backend.account.kits.push(buildKit());
   backend.account.questionnaires = stored ? [{ ...defaults, ...stored }] : [];
   return { ...backend, ...(await renderApp({ ...backend, url })) };
+}
+
+/** Makes reads of the keys that contain `keyPart` reject. Returns a function that undoes that. */
+function failAsyncStorageReads(keyPart: string) {
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const readItem = getItem.getMockImplementation()!;
+  getItem.mockImplementation((key) =>
+    key.includes(keyPart) ? Promise.reject(new Error("Disk I/O error")) : readItem(key),
+  );
+  return () => getItem.mockImplementation(readItem);
 }
 
 async function pressSubmit() {
@@ -82,6 +93,20 @@ test("half-typed text is restored after an offline restart", async () => {
   server.isReachable = false;
 
   await renderApp({ server, url });
+
+  expect(await screen.findByLabelText("Height")).toHaveDisplayValue("16");
+});
+
+test("Retry restores the draft after an I/O error in its read", async () => {
+  const { server, unmount } = await renderQuestionnaire({ answers: FIRST_STEP_ANSWERS });
+  await typeText("Height", "16");
+  unmount();
+  const restoreReads = failAsyncStorageReads("questionnaire-draft");
+  await renderApp({ server, url });
+  await screen.findByText("That didn’t load");
+  restoreReads();
+
+  await pressButton("Retry");
 
   expect(await screen.findByLabelText("Height")).toHaveDisplayValue("16");
 });

@@ -34,6 +34,14 @@ function LoadingView(): ReactNode {
   );
 }
 
+function ErrorView(props: { error: unknown; onRetry: () => void }): ReactNode {
+  return (
+    <FormScreen header={<TitleBar title="Questionnaire" />}>
+      <ErrorState {...props} />
+    </FormScreen>
+  );
+}
+
 function SubmittedView({ questionnaire }: { questionnaire: Questionnaire }): ReactNode {
   const { answers, submittedAt } = questionnaire;
   return (
@@ -57,7 +65,8 @@ function SubmittedView({ questionnaire }: { questionnaire: Questionnaire }): Rea
 }
 
 function DraftView(props: { questionnaire: Questionnaire; submission: Submission }): ReactNode {
-  const draft = useDeviceDraft(props.questionnaire);
+  const { data: draft, error, refetch } = useDeviceDraft(props.questionnaire);
+  if (!draft && error) return <ErrorView error={error} onRetry={refetch} />;
   if (!draft) return <LoadingView />;
   return (
     <QuestionnaireWizard
@@ -73,13 +82,7 @@ export function QuestionnaireScreen(): ReactNode {
   const { data: questionnaire, error, refetch } = useQuestionnaire(code);
   const submission = useSubmitQuestionnaire(code);
 
-  if (!questionnaire && error) {
-    return (
-      <FormScreen header={<TitleBar title="Questionnaire" />}>
-        <ErrorState error={error} onRetry={refetch} />
-      </FormScreen>
-    );
-  }
+  if (!questionnaire && error) return <ErrorView error={error} onRetry={refetch} />;
   if (!questionnaire) return <LoadingView />;
 
   // The wizard stays on screen from Submit until the screen has closed.
