@@ -6,4 +6,8 @@ export class FakeFileSharer implements FileSharer {
   async shareTextFile(file: TextFile): Promise<void> {
     this.sharedFiles.push(file);
   }
+
+  async removeSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -49,9 +49,15 @@ export async function openAccountScope(
 
   const unsubscribe = subscribeToResume(syncQueue.flush);
   void syncQueue.flush();
+  // The previous process may have ended before removing them. After a failure, eraseCache retries.
+  services.fileSharer.removeSharedFiles().catch(() => undefined);
 
   async function eraseCache(): Promise<void> {
-    await Promise.all([cacheStorage.destroy(), fileCacheStorage.destroy()]);
+    await Promise.all([
+      cacheStorage.destroy(),
+      fileCacheStorage.destroy(),
+      services.fileSharer.removeSharedFiles(),
+    ]);
   }
 
   return {

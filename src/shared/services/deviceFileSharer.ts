@@ -1,4 +1,7 @@
 import type { FileSharer } from "./fileSharer";
-import { shareTemporaryFile } from "./shareTemporaryFile";
+import { removeSharedFiles, shareTemporaryFile } from "./shareTemporaryFile";
 
-export const deviceFileSharer: FileSharer = { shareTextFile: shareTemporaryFile };
+export const deviceFileSharer: FileSharer = {
+  shareTextFile: shareTemporaryFile,
+  removeSharedFiles,
+};

@@ -8,6 +8,8 @@ export interface TextFile {
 }
 
 export interface FileSharer {
-  /** Opens the share sheet, and removes the file from the device once the sheet has closed. */
+  /** Opens the share sheet. The file is removed once the receiving app has had time to read it. */
   shareTextFile(file: TextFile): Promise<void>;
+  /** Removes every file that was shared and is still on the device, exported PDFs included. */
+  removeSharedFiles(): Promise<void>;
 }

@@ -6,6 +6,6 @@ export interface PdfSource {
 }
 
 export interface PdfExporter {
-  /** Builds an A4 PDF on the device and opens the share sheet. No file is left afterwards. */
+  /** Builds an A4 PDF on the device and opens the share sheet. The file is temporary. */
   sharePdf(source: PdfSource): Promise<void>;
 }

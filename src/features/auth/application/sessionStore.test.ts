@@ -6,12 +6,15 @@ import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
 import type { SyncChannel } from "@/shared/sync/syncChannel";
 import { FakeServer } from "@dev/fake-server/fakeServer";
 import { addAccount, type FakeAccount } from "@dev/fake-server/state";
+import { FakeFileSharer } from "@dev/fakes/fakeFileSharer";
 import { createFakeServices } from "@dev/fakes/fakeServices";
 
 import { createSessionStore } from "./sessionStore";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const REFRESH_REQUEST = "POST /v1/auth/session/refresh";
+
+const SHARED_FILE = { name: "data.json", content: "{}", mimeType: "text/json", uti: "public.json" };
 
 const nameChannel: SyncChannel<string> = {
   name: "name",
@@ -26,12 +29,14 @@ let server: FakeServer;
 let account: FakeAccount;
 let keychain: Map<string, string>;
 let tokenStorage: KeyValueStorage;
+let fileSharer: FakeFileSharer;
 let stopApp: (() => void) | undefined;
 
 beforeEach(() => {
   jest.useFakeTimers();
   server = new FakeServer();
   account = addAccount(server.state);
+  fileSharer = new FakeFileSharer();
   keychain = new Map();
   tokenStorage = {
     getItem: async (key) => keychain.get(key) ?? null,
@@ -48,7 +53,13 @@ const runPendingWork = () => jest.advanceTimersByTimeAsync(10);
 async function startApp() {
   stopApp?.();
   const config = { apiUrl: "https://api.example.org", websiteUrl: "" };
-  const services = { ...createFakeServices(), config, tokenStorage, fetch: server.fetch };
+  const services = {
+    ...createFakeServices(),
+    config,
+    tokenStorage,
+    fileSharer,
+    fetch: server.fetch,
+  };
   const store = createSessionStore(services, [nameChannel]);
   stopApp = store.getState().start();
   await runPendingWork();
@@ -115,6 +126,15 @@ describe("start-up", () => {
     keychain.set("session", "{");
 
     expect((await startApp())().status).toBe("signedOut");
+  });
+
+  test("removes a file that the previous process shared", async () => {
+    await startSignedIn();
+    await fileSharer.shareTextFile(SHARED_FILE);
+
+    await startApp();
+
+    expect(fileSharer.sharedFiles).toEqual([]);
   });
 
   test("reports a storage failure", async () => {
@@ -193,6 +213,15 @@ describe("token renewal", () => {
 });
 
 describe("sign-out", () => {
+  test("removes shared files", async () => {
+    const getState = await startSignedIn();
+    await fileSharer.shareTextFile(SHARED_FILE);
+
+    await getState().signOut();
+
+    expect(fileSharer.sharedFiles).toEqual([]);
+  });
+
   test("revokes the token", async () => {
     await (await startSignedIn())().signOut();
     await runPendingWork();
