@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-/** Also waits for the state updates that follow the press without a delay. */
+/** The default runs the work that has no real delay, such as an in-memory request. */
+export function advanceTime(durationMs: number = 10) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Waits until the control is not busy, presses it, and runs the work that follows at once. */
 export async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  fireEvent.press(await screen.findByRole(role, { name, busy: false }));
+  await advanceTime();
 }
 
 export function pressButton(name: string | RegExp) {

@@ -23,6 +23,9 @@ jest.mock("expo-crypto", () => {
   };
 });
 
+// An icon whose font is not loaded sets its state after loading it, outside act().
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
 // FlashList's own jestSetup leaves FlashList undefined in this version.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

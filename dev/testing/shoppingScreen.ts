@@ -1,6 +1,7 @@
 import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
+import { advanceTime } from "./interactions";
 import { createBackend } from "./renderApp";
 import { buildShoppingItem } from "./shoppingFixtures";
 
@@ -13,21 +14,12 @@ export function createListBackend(...items: (string | ShoppingItem)[]) {
   return { server, account, url: "/shopping" };
 }
 
-export function advanceTime(durationMs: number = 10) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 export function findRow(text: string) {
   return screen.findByRole("checkbox", { name: new RegExp(`^${text}(,|$)`) });
 }
 
 export async function toggleRow(text: string) {
   fireEvent.press(await findRow(text));
-  await advanceTime();
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
   await advanceTime();
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import type { Schemas } from "@/shared/api/types";
+import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore, buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
@@ -64,7 +65,7 @@ test("an excluded food is never offered as a substitute", async () => {
 test("a food that the newest report lacks leads back to the guide", async () => {
   await openUrl("/food/missing");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Open the food guide" }));
+  await pressButton("Open the food guide");
 
   expect(screen).toHavePathname("/foods");
 });

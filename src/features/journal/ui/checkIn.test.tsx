@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
 
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
+import { pressControl } from "@dev/testing/interactions";
 import { buildCheckIn } from "@dev/testing/journalFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
 const today = toIsoDate(new Date());
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function answerRequiredQuestions() {
   await pressControl("radio", "Good");

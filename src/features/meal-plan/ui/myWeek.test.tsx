@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import type { PlannedMeal } from "@/features/meal-plan/domain/plannedMeal";
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
+import { pressButton } from "@dev/testing/interactions";
 import type { FakeAccount } from "@dev/fake-server/state";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildPlantEntry } from "@dev/testing/journalFixtures";
@@ -20,10 +21,6 @@ function createWeekBackend(meals: PlannedMeal[], profile?: Partial<FakeAccount["
   backend.server.state.recipes = [SOUP, PASTA];
   backend.account.plannedMeals = meals;
   return { ...backend, url: "/week" };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 function listRecipeIds({ account }: { account: FakeAccount }) {

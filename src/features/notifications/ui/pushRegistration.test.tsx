@@ -4,9 +4,10 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { FAKE_PUSH_TOKEN, FakePushGateway } from "@dev/fakes/fakePushGateway";
+import { pressButton } from "@dev/testing/interactions";
 import { buildKit, buildSentKit, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
-import { pressButton, signInWithCode } from "@dev/testing/signIn";
+import { signInWithCode } from "@dev/testing/signIn";
 
 import { PUSH_OFFER_TITLE } from "./components/PushOffer";
 

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildRecipe, buildRecipeIngredient } from "@dev/testing/recipeFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
@@ -19,11 +20,6 @@ function createRecipeBackend(overrides: Partial<RecipeDetail> = {}) {
   ];
   backend.server.state.recipes = [buildRecipe(1, "Dal", [], { ingredients, ...overrides })];
   return { ...backend, url: "/recipe/1" };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 test("the score says how many ingredients it covers", async () => {

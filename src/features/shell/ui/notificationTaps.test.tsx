@@ -3,11 +3,12 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { SCORE_DEFINITIONS } from "@/features/reports/domain/scoreDefinitions";
 import { createDevicePushGateway } from "@/shared/services/devicePushGateway";
+import { pressButton } from "@dev/testing/interactions";
 import { resetDevice, tapNotification } from "@dev/testing/expoNotificationsMock";
 import { KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";
-import { pressButton, signInWithCode } from "@dev/testing/signIn";
+import { signInWithCode } from "@dev/testing/signIn";
 
 jest.mock("expo-notifications", () => jest.requireActual("@dev/testing/expoNotificationsMock"));
 

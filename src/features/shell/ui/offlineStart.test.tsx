@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "expo-router/testing-library";
 
+import { advanceTime } from "@dev/testing/interactions";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildSentKit, KIT_CODE } from "@dev/testing/kitFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";
 import { getTicksByText } from "@dev/testing/shoppingFixtures";
-import { advanceTime, createListBackend, findRow, toggleRow } from "@dev/testing/shoppingScreen";
+import { createListBackend, findRow, toggleRow } from "@dev/testing/shoppingScreen";
 
 /** Opens only Settings, which reads none of the data under test, and closes the app. */
 async function runAppOnce() {

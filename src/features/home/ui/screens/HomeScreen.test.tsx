@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import type { Kit } from "@/features/kits/domain/kit";
 import { formatDate } from "@/shared/format/dates";
+import { pressButton } from "@dev/testing/interactions";
 import { buildKit, buildSentKit, getPastDate, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
@@ -20,7 +21,7 @@ test("the header greets the user by name", async () => {
 test("with no kit, Home leads to linking one", async () => {
   await renderHome();
 
-  fireEvent.press(await screen.findByRole("button", { name: "Link your kit" }));
+  await pressButton("Link your kit");
 
   expect(screen).toHavePathname("/kits/link");
 });
@@ -56,7 +57,7 @@ test("each kit has a card", async () => {
 test("a card opens its kit", async () => {
   await renderHome(buildKit());
 
-  fireEvent.press(await screen.findByRole("button", { name: /Answer the questionnaire/ }));
+  await pressButton(/Answer the questionnaire/);
 
   expect(screen).toHavePathname(`/kits/${KIT_CODE}`);
 });
@@ -64,7 +65,7 @@ test("a card opens its kit", async () => {
 test("a card with a report opens that report", async () => {
   await renderHome(buildSentKit(30, { status: "report_ready", reportId: "report-1" }));
 
-  fireEvent.press(await screen.findByRole("button", { name: "View report" }));
+  await pressButton("View report");
 
   expect(screen).toHavePathnameWithParams("/report?reportId=report-1");
 });

@@ -5,6 +5,7 @@ import { shareAsync } from "expo-sharing";
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
 import { devicePdfExporter } from "@/shared/services/devicePdfExporter";
 import { SHARED_FILE_RETENTION_MS } from "@/shared/services/shareTemporaryFile";
+import { pressButton } from "@dev/testing/interactions";
 import { contentsByUri } from "@dev/testing/expoFileSystemMock";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { buildSentKit, getPastDate } from "@dev/testing/kitFixtures";
@@ -57,10 +58,6 @@ function createBackendWithJournal() {
 
 function openReport(backend: ReturnType<typeof createBackend>, url = "/report") {
   return renderApp({ ...backend, url, services: { pdfExporter: devicePdfExporter } });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name, busy: false }));
 }
 
 async function readSharedPdf() {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore } from "@dev/testing/foodFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport, buildScores } from "@dev/testing/reportFixtures";
@@ -15,7 +16,7 @@ test("the report leads to the scores that moved", async () => {
   const scores = buildScores({ sugar_index: [55, "moderate"] });
   await renderApp({ ...createBackendWithEarlierReport({ scores }), url: "/report" });
 
-  fireEvent.press(await screen.findByRole("button", { name: /What changed/ }));
+  await pressButton(/What changed/);
 
   expect(await screen.findByRole("heading", { name: "Moved the worse way" })).toBeOnTheScreen();
   expect(screen.getByText("From 55 to 80 · Up 25")).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
+import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore } from "@dev/testing/foodFixtures";
 import { buildSentKit } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
@@ -81,7 +82,7 @@ test("one report has no picker", async () => {
 test("the picker switches to an earlier report", async () => {
   await renderApp({ ...createBackendWithTwoReports(), url: "/report" });
 
-  fireEvent.press(await screen.findByRole("button", { name: /choose another report/ }));
+  await pressButton(/choose another report/);
   fireEvent.press(screen.getByRole("radio", { name: /12 March 2026/ }));
 
   expect(await screen.findByRole("button", { name: /^Sugar Index, 35 of/ })).toBeOnTheScreen();
@@ -90,7 +91,7 @@ test("the picker switches to an earlier report", async () => {
 test("the picker switches back to the newest report", async () => {
   await renderApp({ ...createBackendWithTwoReports(), url: "/report?reportId=report-1" });
 
-  fireEvent.press(await screen.findByRole("button", { name: /choose another report/ }));
+  await pressButton(/choose another report/);
   fireEvent.press(screen.getByRole("radio", { name: /12 September 2026/ }));
 
   expect(await screen.findByRole("button", { name: /^Sugar Index, 80 of/ })).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
+import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore, buildFoodScores } from "@dev/testing/foodFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport, buildScores } from "@dev/testing/reportFixtures";
@@ -18,7 +19,7 @@ function createBackendWithTwoReports() {
 test("a score card opens the score of the selected report", async () => {
   await renderApp({ ...createBackendWithTwoReports(), url: "/report?reportId=report-1" });
 
-  fireEvent.press(await screen.findByRole("button", { name: /^Microbiome Diversity/ }));
+  await pressButton(/^Microbiome Diversity/);
 
   expect(
     await screen.findByRole("img", { name: "Microbiome Diversity, 58 of 100, Moderate" }),
