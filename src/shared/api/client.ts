@@ -15,10 +15,12 @@ export interface Credentials {
   onUnauthorized(): void;
 }
 
+/** React Native's fetch resolves after the whole body has arrived, so the timeout covers that. */
 async function fetchWithTimeout(fetch: Services["fetch"], request: Request): Promise<Response> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  if (request.signal.aborted) abort();
   request.signal.addEventListener("abort", abort);
   try {
     return await fetch(new Request(request, { signal: controller.signal }));
@@ -49,7 +51,11 @@ export function createApiClient(
 
 /** Resolves to the body of a call that has one: `readData(api.GET("/v1/kits"))`. */
 export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
-  const { data } = await call;
+  const { data } = await call.catch((error: unknown) => {
+    // A proxy or captive portal can answer 200 with HTML.
+    if (error instanceof SyntaxError) throw new ApiError("service_unavailable", error.message);
+    throw error;
+  });
   if (data === undefined) throw new ApiError("service_unavailable", "The response has no body.");
   return data;
 }
