@@ -26,6 +26,10 @@ module.exports = function buildConfig({ assetDirectory = "./assets" }) {
         backgroundColor: colors.light.primary,
       },
       blockedPermissions: [
+        // NetInfo uses it only for the network's name and signal strength.
+        "android.permission.ACCESS_WIFI_STATE",
+        // expo-notifications uses it only to restore scheduled local notifications.
+        "android.permission.RECEIVE_BOOT_COMPLETED",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
         "android.permission.RECORD_AUDIO",
