@@ -7,6 +7,7 @@ import { type Tone, TONES } from "@/shared/theme/theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { useIosAnnouncement } from "./useIosAnnouncement";
 
 interface BannerProps {
   message: string;
@@ -25,6 +26,7 @@ export function Banner({
   isAlert = false,
 }: BannerProps): ReactNode {
   const { text, surfaceClass } = TONES[tone];
+  useIosAnnouncement(isAlert ? message : null);
   return (
     <View
       role={isAlert ? "alert" : undefined}

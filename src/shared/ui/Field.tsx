@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useIosAnnouncement } from "./useIosAnnouncement";
 
 export interface FieldProps {
   label: string;
@@ -32,6 +33,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useIosAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-1.5">
       <Icon name="alert-circle-outline" size={18} color="low" />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "./Text";
 import { dismissToast, useToastStore } from "./toastStore";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const MESSAGE_DURATION_MS = 3_500;
 const ACTION_DURATION_MS = 7_000;
@@ -12,6 +13,7 @@ const FOOTER_CLEARANCE = 88;
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -26,7 +28,7 @@ export function ToastHost(): ReactNode {
     <View
       role="status"
       className="absolute inset-x-5 min-h-12 flex-row items-center rounded-tile bg-text px-4"
-      style={{ bottom: bottom + FOOTER_CLEARANCE }}
+      style={{ bottom: bottom + keyboardHeight + FOOTER_CLEARANCE }}
     >
       <Text color="background" className="flex-1 py-3">
         {message}

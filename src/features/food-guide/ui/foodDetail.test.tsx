@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import type { Schemas } from "@/shared/api/types";
-import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore, buildFoodScores } from "@dev/testing/foodFixtures";
+import { pressButton } from "@dev/testing/interactions";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";

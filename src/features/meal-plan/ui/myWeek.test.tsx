@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import type { PlannedMeal } from "@/features/meal-plan/domain/plannedMeal";
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
-import { pressButton } from "@dev/testing/interactions";
 import type { FakeAccount } from "@dev/fake-server/state";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
+import { pressButton } from "@dev/testing/interactions";
 import { buildPlantEntry } from "@dev/testing/journalFixtures";
 import { buildMeal, buildRecipes } from "@dev/testing/mealPlanFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";

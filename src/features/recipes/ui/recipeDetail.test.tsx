@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
+import { pressButton } from "@dev/testing/interactions";
 import { buildRecipe, buildRecipeIngredient } from "@dev/testing/recipeFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";

@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { SCORE_DEFINITIONS } from "@/features/reports/domain/scoreDefinitions";
 import { createDevicePushGateway } from "@/shared/services/devicePushGateway";
-import { pressButton } from "@dev/testing/interactions";
 import { resetDevice, tapNotification } from "@dev/testing/expoNotificationsMock";
+import { pressButton } from "@dev/testing/interactions";
 import { KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "expo-router/testing-library";
 
-import { advanceTime } from "@dev/testing/interactions";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
+import { advanceTime } from "@dev/testing/interactions";
 import { buildSentKit, KIT_CODE } from "@dev/testing/kitFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { renderApp } from "@dev/testing/renderApp";

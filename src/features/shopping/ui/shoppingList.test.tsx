@@ -1,8 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { advanceTime, pressButton } from "@dev/testing/interactions";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
+import { advanceTime, pressButton } from "@dev/testing/interactions";
 import { renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";
 import { buildShoppingItem, getTicksByText } from "@dev/testing/shoppingFixtures";

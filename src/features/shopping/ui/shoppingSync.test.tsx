@@ -2,9 +2,9 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, screen } from "expo-router/testing-library";
 
 import { REQUEST_TIMEOUT_MS } from "@/shared/api/client";
-import { advanceTime, pressButton } from "@dev/testing/interactions";
 import type { FakeServer } from "@dev/fake-server/fakeServer";
 import { addAccount } from "@dev/fake-server/state";
+import { advanceTime, pressButton } from "@dev/testing/interactions";
 import { renderApp } from "@dev/testing/renderApp";
 import { buildShoppingItem, getTicksByText } from "@dev/testing/shoppingFixtures";
 import { addItem, createListBackend, findRow, toggleRow } from "@dev/testing/shoppingScreen";

@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
-import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore } from "@dev/testing/foodFixtures";
+import { pressButton } from "@dev/testing/interactions";
 import { buildSentKit } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport, buildScores } from "@dev/testing/reportFixtures";

@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressButton } from "@dev/testing/interactions";
 import { buildFoodScore, buildFoodScores } from "@dev/testing/foodFixtures";
+import { pressButton } from "@dev/testing/interactions";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport, buildScores } from "@dev/testing/reportFixtures";
 
