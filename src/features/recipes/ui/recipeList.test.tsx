@@ -61,6 +61,17 @@ test("a recipe with an allergen is rated Avoid whatever its score", async () => 
   expect(await screen.findByLabelText("Score 8.0 out of 10, Avoid")).toBeOnTheScreen();
 });
 
+test("a well-scored recipe with an avoid food is not rated Eat often", async () => {
+  const backend = createScoredBackend();
+  const ingredientNames = ["lentils", "broccoli", "chives", "garlic"];
+  backend.server.state.recipes = [buildRecipe(1, "Green dal", ingredientNames)];
+  await renderApp(backend);
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Show all" }));
+
+  expect(await screen.findByLabelText(/^Score 7.\d out of 10, with a warning$/)).toBeOnTheScreen();
+});
+
 test("choosing a cuisine narrows the list", async () => {
   await renderApp(createScoredBackend());
   await screen.findByText("Rice pudding");

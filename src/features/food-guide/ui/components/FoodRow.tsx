@@ -21,7 +21,9 @@ export function FoodRow({ entry, listedFoods }: FoodRowProps): ReactNode {
   const { food, name, category, ingredient, group, warnings } = entry;
   const isNarrow = useIsNarrow();
   const isListed = listedFoods.isListed(food);
-  const scoreBadge = <FoodScoreBadge score={food.score} group={group} />;
+  const scoreBadge = (
+    <FoodScoreBadge score={food.score} group={group} hasWarning={warnings.length > 0} />
+  );
   return (
     <View className="flex-row items-center gap-2.5">
       <Pressable

@@ -9,7 +9,7 @@ import {
 } from "@/features/foods/domain/labels";
 import type { FoodGroup } from "@/features/foods/domain/types";
 import { FoodIllustration } from "@/features/foods/ui/components/FoodIllustration";
-import { FOOD_GROUP_STYLES } from "@/features/foods/ui/components/FoodScoreBadge";
+import { getScoreStyle } from "@/features/foods/ui/components/FoodScoreBadge";
 import { FOOD_WARNING_STYLES } from "@/features/foods/ui/components/FoodWarningBadges";
 import { capitalize, formatList } from "@/shared/format/text";
 import { Badge } from "@/shared/ui/Badge";
@@ -43,7 +43,8 @@ export function FoodSummary({ entry }: { entry: FoodEntry }): ReactNode {
   const { food, category, ingredient, assessment, group, warnings } = entry;
   const score = formatFoodScore(food.score);
   const isNarrow = useIsNarrow();
-  const isAllergy = assessment.allergyConflicts.length > 0;
+  const hasAllergyConflict = assessment.allergyConflicts.length > 0;
+  const scoreStyle = getScoreStyle(group, warnings.length > 0);
   return (
     <>
       {warnings.map(({ kind, label }) => (
@@ -57,7 +58,7 @@ export function FoodSummary({ entry }: { entry: FoodEntry }): ReactNode {
         <View className="flex-row items-center gap-3">
           {!isNarrow && <FoodIllustration ingredient={ingredient} category={category} size={72} />}
           <View className="flex-1 items-start gap-1.5">
-            <Badge label={FOOD_GROUP_LABELS[group]} {...FOOD_GROUP_STYLES[group]} />
+            <Badge label={FOOD_GROUP_LABELS[group]} {...scoreStyle} />
             <Text color="textMuted">{category}</Text>
           </View>
           <Ring
@@ -65,10 +66,10 @@ export function FoodSummary({ entry }: { entry: FoodEntry }): ReactNode {
             value={score}
             caption="of 10"
             label={`Score ${score} out of 10`}
-            tone={FOOD_GROUP_STYLES[group].tone}
+            tone={scoreStyle.tone}
           />
         </View>
-        {!isAllergy && <Text>{GROUP_MEANINGS[group]}</Text>}
+        {!hasAllergyConflict && <Text>{GROUP_MEANINGS[group]}</Text>}
         <Divider />
         <View>
           <Text weight="medium">Allergens</Text>

@@ -43,6 +43,7 @@ export const RecipeCard = memo(function RecipeCard({
             <FoodScoreBadge
               score={assessment.score}
               group={getRecipeGroup(assessment.score, assessment.hasAllergyConflict)}
+              hasWarning={!assessment.isSuitable}
             />
           </View>
         )}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatFoodScore } from "@/features/foods/domain/labels";
-import { FOOD_GROUP_STYLES } from "@/features/foods/ui/components/FoodScoreBadge";
+import { getScoreStyle } from "@/features/foods/ui/components/FoodScoreBadge";
 import { capitalize, formatCount } from "@/shared/format/text";
 import { Ring } from "@/shared/ui/Ring";
 import { Text } from "@/shared/ui/Text";
@@ -26,7 +26,7 @@ function formatCoverage({ ingredientAssessments }: RecipeAssessment): string {
 }
 
 export function RecipeHeading({ recipe, assessment, hasReport }: RecipeHeadingProps): ReactNode {
-  const { score, hasAllergyConflict } = assessment;
+  const { score, hasAllergyConflict, isSuitable } = assessment;
   const facts = [formatCuisineAndDuration(recipe), recipe.servings && `serves ${recipe.servings}`]
     .filter(Boolean)
     .join(" · ");
@@ -49,7 +49,7 @@ export function RecipeHeading({ recipe, assessment, hasReport }: RecipeHeadingPr
           fraction={score / MAX_SCORE}
           value={formatFoodScore(score)}
           label={`Recipe score ${formatFoodScore(score)} out of ${MAX_SCORE}`}
-          tone={FOOD_GROUP_STYLES[getRecipeGroup(score, hasAllergyConflict)].tone}
+          tone={getScoreStyle(getRecipeGroup(score, hasAllergyConflict), !isSuitable).tone}
         />
       )}
     </View>
