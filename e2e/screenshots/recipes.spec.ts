@@ -56,6 +56,13 @@ test("recipe list", async ({ page, openApp, captureScreen }) => {
   await page.getByRole("checkbox", { name: "Show all" }).click();
   await captureScreen("recipes-show-all");
 
+  await searchField.fill("garlic lentils");
+  await page
+    .getByRole("img", { name: /with a warning/ })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen("recipes-show-all-avoid");
+
   await searchField.fill("xqzzy");
   await expect(page.getByText("No recipes found")).toBeVisible();
   await captureScreen("recipes-no-results");

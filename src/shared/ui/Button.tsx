@@ -60,7 +60,7 @@ export function Button({
         variant={isCompact ? "body" : "subheading"}
         weight={isCompact || !fillClass ? "medium" : "semibold"}
         color={color}
-        className="shrink text-center"
+        className={`shrink ${icon && !fillClass ? "text-left" : "text-center"}`}
       >
         {label}
       </Text>

@@ -42,6 +42,12 @@ test("it says that an allergy outranks the score", async () => {
   expect(await screen.findByText(/^Contains peanuts\..*whatever its score/)).toBeOnTheScreen();
 });
 
+test("a food outside the diet is not rated Eat often in its row", async () => {
+  await openUrl("/foods", { dietType: "vegan" }, [buildFoodScore("milk", 8.8)]);
+
+  expect(await screen.findByLabelText("Score 8.8 out of 10, with a warning")).toBeOnTheScreen();
+});
+
 test("it lists only the suitable recipes that use the food", async () => {
   await openUrl("/food/lentils");
 

@@ -7,10 +7,10 @@ import { FoodScoreBadge } from "@/features/foods/ui/components/FoodScoreBadge";
 import { FoodWarningBadges } from "@/features/foods/ui/components/FoodWarningBadges";
 import { IconButton } from "@/shared/ui/IconButton";
 import { Text } from "@/shared/ui/Text";
+import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 
 import type { ListedFoods } from "../../application/useListedFoods";
 import type { FoodEntry } from "../../domain/foodEntries";
-import { useIsNarrow } from "../useIsNarrow";
 
 interface FoodRowProps {
   entry: FoodEntry;

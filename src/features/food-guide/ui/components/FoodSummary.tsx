@@ -17,9 +17,9 @@ import { Banner } from "@/shared/ui/Banner";
 import { Card, Divider } from "@/shared/ui/Card";
 import { Ring } from "@/shared/ui/Ring";
 import { Text } from "@/shared/ui/Text";
+import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 
 import type { FoodEntry } from "../../domain/foodEntries";
-import { useIsNarrow } from "../useIsNarrow";
 
 const GROUP_MEANINGS: Record<FoodGroup, string> = {
   eat: "The lab rates it a good match for your gut bacteria.",

@@ -15,6 +15,9 @@ import { getRecipeGroup } from "../../domain/recipeAssessment";
 import { formatCuisineAndDuration } from "../../domain/recipeText";
 import { listRecipeWarnings } from "../../domain/recipeWarnings";
 
+// Enough for every starter title on a small phone. Only an imported title can be longer.
+const MAX_TITLE_LINE_COUNT = 6;
+
 interface RecipeCardProps {
   rankedRecipe: RankedRecipe;
   dietType: DietType | null;
@@ -29,8 +32,8 @@ export const RecipeCard = memo(function RecipeCard({
     <View className="grow">
       <Card hasPadding={false} className="grow" onPress={() => router.push(`/recipe/${recipe.id}`)}>
         <RecipeImage imageUrl={recipe.imageUrl} className="aspect-[4/3] rounded-t-card" />
-        <View className="grow gap-1 px-3 pb-3.5 pt-2.5">
-          <Text weight="medium" numberOfLines={3}>
+        <View className="grow gap-1 px-2.5 pb-3.5 pt-2.5">
+          <Text weight="medium" numberOfLines={MAX_TITLE_LINE_COUNT}>
             {recipe.title}
           </Text>
           <RecipeWarningBadges warnings={listRecipeWarnings(assessment, dietType)} />

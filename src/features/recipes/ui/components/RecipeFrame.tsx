@@ -46,6 +46,7 @@ export function RecipeFrame({ recipe, footer, children }: RecipeFrameProps): Rea
         {recipe && <FavouriteButton recipe={recipe} />}
       </View>
       <ScrollView
+        tabIndex={0}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsBarSolid(nativeEvent.contentOffset.y > solidBarOffset)}
       >

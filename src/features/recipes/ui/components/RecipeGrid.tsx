@@ -16,6 +16,10 @@ export function useColumnCount(): 1 | 2 {
   return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 }
 
+function useCellWidthClass(): string {
+  return useColumnCount() === 2 ? "w-1/2" : "w-full";
+}
+
 interface RecipeGridProps {
   recipes: RankedRecipe[];
   dietType: DietType | null;
@@ -23,7 +27,7 @@ interface RecipeGridProps {
 
 /** For a few recipes inside a scrolling screen. */
 export function RecipeGrid({ recipes, dietType }: RecipeGridProps): ReactNode {
-  const widthClass = useColumnCount() === 2 ? "w-1/2" : "w-full";
+  const widthClass = useCellWidthClass();
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {recipes.map((rankedRecipe) => (
@@ -36,10 +40,11 @@ export function RecipeGrid({ recipes, dietType }: RecipeGridProps): ReactNode {
 }
 
 export function RecipeGridSkeleton({ count }: { count: number }): ReactNode {
+  const widthClass = useCellWidthClass();
   return (
     <Skeleton className="-m-1.5 flex-row flex-wrap">
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} className="w-1/2 p-1.5">
+        <View key={index} className={`p-1.5 ${widthClass}`}>
           <Card hasPadding={false}>
             <SkeletonBlock className="aspect-[4/3] rounded-t-card" />
             <View className="gap-2.5 p-3 pb-5">

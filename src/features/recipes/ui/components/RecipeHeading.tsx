@@ -6,12 +6,14 @@ import { getScoreStyle } from "@/features/foods/ui/components/FoodScoreBadge";
 import { capitalize, formatCount } from "@/shared/format/text";
 import { Ring } from "@/shared/ui/Ring";
 import { Text } from "@/shared/ui/Text";
+import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 
 import type { RecipeDetail } from "../../domain/recipe";
 import { getRecipeGroup, type RecipeAssessment } from "../../domain/recipeAssessment";
 import { formatCuisineAndDuration } from "../../domain/recipeText";
 
 const MAX_SCORE = 10;
+const MAX_TITLE_LENGTH_BESIDE_RING = 30;
 
 interface RecipeHeadingProps {
   recipe: RecipeDetail;
@@ -30,28 +32,36 @@ export function RecipeHeading({ recipe, assessment, hasReport }: RecipeHeadingPr
   const facts = [formatCuisineAndDuration(recipe), recipe.servings && `serves ${recipe.servings}`]
     .filter(Boolean)
     .join(" · ");
+  // A title squeezed beside the ring would push the allergy warning off the first screen.
+  const isTitleAbove = useIsNarrow() || recipe.title.length > MAX_TITLE_LENGTH_BESIDE_RING;
+  const title = (
+    <Text variant="title" role="heading">
+      {recipe.title}
+    </Text>
+  );
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1 gap-0.5">
-        <Text variant="title" role="heading">
-          {recipe.title}
-        </Text>
-        {facts ? <Text color="textMuted">{capitalize(facts)}</Text> : null}
-        {hasReport && (
-          <Text variant="caption" color="textMuted">
-            {formatCoverage(assessment)}
-          </Text>
+    <View className="gap-1">
+      {isTitleAbove && title}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          {!isTitleAbove && title}
+          {facts ? <Text color="textMuted">{capitalize(facts)}</Text> : null}
+          {hasReport && (
+            <Text variant="caption" color="textMuted">
+              {formatCoverage(assessment)}
+            </Text>
+          )}
+        </View>
+        {score !== null && (
+          <Ring
+            size={64}
+            fraction={score / MAX_SCORE}
+            value={formatFoodScore(score)}
+            label={`Recipe score ${formatFoodScore(score)} out of ${MAX_SCORE}`}
+            tone={getScoreStyle(getRecipeGroup(score, hasAllergyConflict), !isSuitable).tone}
+          />
         )}
       </View>
-      {score !== null && (
-        <Ring
-          size={64}
-          fraction={score / MAX_SCORE}
-          value={formatFoodScore(score)}
-          label={`Recipe score ${formatFoodScore(score)} out of ${MAX_SCORE}`}
-          tone={getScoreStyle(getRecipeGroup(score, hasAllergyConflict), !isSuitable).tone}
-        />
-      )}
     </View>
   );
 }

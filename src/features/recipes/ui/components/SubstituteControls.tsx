@@ -31,11 +31,12 @@ export function SubstituteControls({ line, onChoose }: SubstituteControlsProps):
           In place of {originalText}
         </Text>
       )}
-      <View className="-mb-3 -ml-1 -mt-2 flex-row flex-wrap gap-x-2">
+      <View className="-mb-3 -ml-1 -mt-1 flex-row items-start gap-2">
         {isSubstituted ? (
           <Button
             variant="link"
             isCompact
+            className="shrink"
             icon="arrow-undo-outline"
             label="Undo swap"
             accessibilityLabel={`Undo swap of ${originalIngredient.name}`}
@@ -47,7 +48,7 @@ export function SubstituteControls({ line, onChoose }: SubstituteControlsProps):
             isCompact
             icon="swap-horizontal"
             label={`Swap for ${closestSubstitute.name}, ${formatFoodScore(closestSubstitute.score)} for you`}
-            className="max-w-full"
+            className="shrink"
             onPress={() => {
               playSelectionHaptic();
               onChoose(closestSubstitute.name);

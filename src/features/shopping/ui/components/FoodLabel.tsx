@@ -37,7 +37,9 @@ export function FoodLabel({ text, marks, amounts, isChecked = false }: FoodLabel
         ) : null}
         <FoodWarningBadges warnings={warnings} />
       </View>
-      {score !== undefined && !isChecked && !hasAllergyConflict && <FoodScoreBadge score={score} />}
+      {score !== undefined && !isChecked && !hasAllergyConflict && (
+        <FoodScoreBadge score={score} hasWarning={warnings.length > 0} />
+      )}
     </>
   );
 }
