@@ -27,7 +27,8 @@ WORKER_COMMAND = [
 
 def find_lan_address() -> str:
     """Ask Expo's own detector, so that the API and Metro advertise the same address."""
-    script = "console.log(require('lan-network').lanNetworkSync().address)"
+    # lanNetworkSync returns 127.0.0.1 if detection takes over 500 ms, as it can on a busy machine.
+    script = "require('lan-network').lanNetwork().then(({ address }) => console.log(address))"
     return subprocess.check_output(["node", "-e", script], cwd=REPOSITORY_ROOT, text=True).strip()
 
 
