@@ -37,7 +37,13 @@ export function WelcomeHero(): ReactNode {
         <Text variant="display" color="onHeader" role="heading" className="text-center">
           Innerleaf
         </Text>
-        <Text variant="subheading" weight="regular" color="onHeader" className="text-center">
+        <Text
+          variant="subheading"
+          weight="regular"
+          color="onHeader"
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+        >
           {"See what your gut test says,\nand what to eat next."}
         </Text>
       </View>
