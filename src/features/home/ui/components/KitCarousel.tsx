@@ -4,6 +4,8 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import type { Kit } from "@/features/kits/domain/kit";
 import { KitCard } from "@/features/kits/ui/components/KitCard";
 
+import { ReportReadyCard } from "./ReportReadyCard";
+
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export function KitCarousel({ kits }: { kits: Kit[] }): ReactNode {
@@ -23,7 +25,7 @@ export function KitCarousel({ kits }: { kits: Kit[] }): ReactNode {
       >
         {kits.map((kit) => (
           <View key={kit.code} className="grow px-5" style={{ width }}>
-            <KitCard kit={kit} />
+            {kit.status === "report_ready" ? <ReportReadyCard kit={kit} /> : <KitCard kit={kit} />}
           </View>
         ))}
       </ScrollView>

@@ -5,11 +5,20 @@ import { formatDate } from "@/shared/format/dates";
 import { pressButton } from "@dev/testing/interactions";
 import { buildKit, buildSentKit, getPastDate, KIT_CODE } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
+import { addReport } from "@dev/testing/reportFixtures";
 
 async function renderHome(...kits: Kit[]) {
   const backend = createBackend({ displayName: "Maya" });
   backend.account.kits = kits;
   return { ...backend, ...(await renderApp(backend)) };
+}
+
+async function renderHomeWithReport() {
+  const backend = createBackend();
+  const report = addReport(backend.account, { issuedAt: "2020-09-12T12:00:00Z" });
+  addReport(backend.account, { kitCode: "SAMPLE001D" });
+  backend.account.kits = [buildSentKit(30, { status: "report_ready", reportId: report.id })];
+  await renderApp(backend);
 }
 
 test("the header greets the user by name", async () => {
@@ -34,6 +43,12 @@ test("a card shows the status, the days since sending and the expected date", as
   expect(card).toHaveTextContent(/Analysing/);
   expect(card).toHaveTextContent(/Sent 19 days ago/);
   expect(card).toHaveTextContent(formatDate(getPastDate(-9)), { exact: false });
+});
+
+test("a card still counts from the sent date once the lab has received the kit", async () => {
+  await renderHome(buildSentKit(9, { status: "received", receivedOn: getPastDate(5) }));
+
+  expect(await screen.findByText("Sent 9 days ago")).toBeOnTheScreen();
 });
 
 test("on day 29 a card says that it is taking longer than usual", async () => {
@@ -63,9 +78,26 @@ test("a card opens its kit", async () => {
 });
 
 test("a card with a report opens that report", async () => {
-  await renderHome(buildSentKit(30, { status: "report_ready", reportId: "report-1" }));
+  await renderHomeWithReport();
 
   await pressButton("View report");
+
+  expect(screen).toHavePathnameWithParams("/report?reportId=report-1");
+});
+
+test("a card with a report summarises that report", async () => {
+  await renderHomeWithReport();
+
+  const summary = await screen.findByRole("button", { name: /12 September 2020/ });
+
+  expect(summary).toHaveTextContent(/Microbiome Age: 36\syears/);
+  expect(summary).toHaveTextContent(/8 good.*5 moderate.*2 low/);
+});
+
+test("the summary of a report opens that report", async () => {
+  await renderHomeWithReport();
+
+  fireEvent.press(await screen.findByRole("button", { name: /12 September 2020/ }));
 
   expect(screen).toHavePathnameWithParams("/report?reportId=report-1");
 });

@@ -10,14 +10,13 @@ import { PushActiveNote } from "@/features/notifications/ui/components/PushActiv
 import { countDaysBetween } from "@/shared/format/dates";
 import { formatCount } from "@/shared/format/text";
 import { Badge } from "@/shared/ui/Badge";
-import { Button } from "@/shared/ui/Button";
 import { Card } from "@/shared/ui/Card";
 import { IllustrationTile } from "@/shared/ui/Illustration";
 import { Ring } from "@/shared/ui/Ring";
 import { Text } from "@/shared/ui/Text";
 import { useToday } from "@/shared/useToday";
 
-import { KitStatusBadge } from "./KitStatusBadge";
+import { KitCardHeader } from "./KitCardHeader";
 import { getExpectedDate, isOverdue, TURNAROUND_DAYS } from "../../domain/expectedDate";
 import type { Kit } from "../../domain/kit";
 import { summarizeKit } from "../../domain/kitSummary";
@@ -40,50 +39,15 @@ function CountdownRing({ daysLeft }: { daysLeft: number }): ReactNode {
   );
 }
 
-function CardHeader({ kit }: { kit: Kit }): ReactNode {
-  return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-      <Text color="textMuted">Kit {kit.code}</Text>
-      <KitStatusBadge status={kit.status} />
-    </View>
-  );
-}
-
-function ReportReadyCard({ kit }: { kit: Kit }): ReactNode {
-  return (
-    <Card className="grow justify-between gap-2">
-      <CardHeader kit={kit} />
-      <Text variant="heading">Your results are in</Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="View report"
-          isCompact
-          className="grow"
-          onPress={() =>
-            router.navigate({ pathname: "/report", params: { reportId: kit.reportId } })
-          }
-        />
-        <Button
-          label="Kit details"
-          variant="secondary"
-          isCompact
-          onPress={() => router.push(`/kits/${kit.code}`)}
-        />
-      </View>
-    </Card>
-  );
-}
-
+/** The card of a kit that has no report. */
 export function KitCard({ kit }: { kit: Kit }): ReactNode {
   const today = useToday();
-  if (kit.status === "report_ready") return <ReportReadyCard kit={kit} />;
-
   const { caption, headline, detail } = summarizeKit(kit, today);
   const expectedDate = getExpectedDate(kit);
   const isCountingDown = expectedDate !== null && !isOverdue(kit, today);
   return (
     <Card className="grow gap-2" onPress={() => router.push(`/kits/${kit.code}`)}>
-      <CardHeader kit={kit} />
+      <KitCardHeader kit={kit} />
       <View className="grow flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="caption" color="textMuted">
