@@ -11,7 +11,10 @@ test("first kit", async ({ page, openApp, captureScreen }) => {
 
   await pressButton(page, "Link your kit");
   const codeInput = page.getByRole("textbox", { name: "Kit code" });
-  await codeInput.fill("7KQ2M9XA4B");
+  await captureScreen("kits-link-empty");
+
+  await codeInput.fill("AOB222222X");
+  await page.getByText(/letter O be the number 0/).scrollIntoViewIfNeeded();
   await captureScreen("kits-link-typo");
 
   await page.getByRole("button", { name: /Scan the barcode/ }).click();
@@ -80,6 +83,12 @@ test("several kits", async ({ page, openApp, captureScreen }) => {
   await pressButton(page, "Kit details");
   await expect(page.getByText("Submitted")).toBeVisible();
   await captureScreen("kits-detail-report-ready");
+});
+
+test("a kit with a report", async ({ page, openApp, captureScreen }) => {
+  await openApp("three-reports");
+  await expect(page.getByText(/^Microbiome Age/).first()).toBeVisible();
+  await captureScreen("home-report");
 });
 
 test("loading and error", async ({ page, openApp, captureScreen }) => {

@@ -50,6 +50,23 @@ test.each([
   expect(server.requests).not.toContain("POST /v1/kits");
 });
 
+test("a letter O in place of a zero gets a hint that names it", async () => {
+  await renderLinkScreen();
+
+  await typeText("Kit code", "AOB222222X");
+
+  expect(await screen.findByText(/letter O be the number 0/)).toBeOnTheScreen();
+});
+
+test("an unknown code gets the hint when its confusions keep the check digit valid", async () => {
+  await renderLinkScreen();
+
+  await submitCode("OOO222222C");
+
+  await screen.findByText("Code not found");
+  expect(screen.getByText(/letter O be the number 0/)).toBeOnTheScreen();
+});
+
 test("a corrected typo can be linked", async () => {
   await renderLinkScreen();
   await submitCode("7KQ2M9XA4B");

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { z } from "zod";
 
@@ -9,7 +9,7 @@ import { hasErrorCode, isRetryableError } from "@/shared/api/apiError";
 import { getErrorMessage } from "@/shared/api/errorMessages";
 import { addIsoDays } from "@/shared/format/dates";
 import { useOpenWebsite } from "@/shared/services/useOpenWebsite";
-import { ErrorBanner } from "@/shared/ui/Banner";
+import { Banner, ErrorBanner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
 import { DateField } from "@/shared/ui/DateField";
 import { FormTextField } from "@/shared/ui/FormTextField";
@@ -22,6 +22,7 @@ import { useToday } from "@/shared/useToday";
 import { useLinkKit } from "../../application/kitQueries";
 import { type Kit, MAX_SAMPLE_AGE_DAYS } from "../../domain/kit";
 import { KIT_CODE_LENGTH, kitCodeSchema, normalizeKitCode } from "../../domain/kitCode";
+import { getLookalikeHint } from "../../domain/lookalikeHint";
 import { KitScanner } from "../components/KitScanner";
 
 const linkFormSchema = z.object({ code: kitCodeSchema, collectedOn: z.string() });
@@ -41,9 +42,14 @@ export function LinkKitScreen(): ReactNode {
     reValidateMode: "onSubmit",
   });
   const { field: dateField } = useController({ control, name: "collectedOn" });
+  const codeText = useWatch({ control, name: "code" });
 
   const isCodeError = hasErrorCode(error, "kit_not_found", "kit_linked_to_another_user");
   const isDateError = hasErrorCode(error, "collection_date_out_of_range");
+  const isCodeInvalid = formState.errors.code !== undefined;
+  // Some confusions keep the check digit valid, and then only the server rejects the code.
+  const lookalikeHint =
+    isCodeInvalid || hasErrorCode(error, "kit_not_found") ? getLookalikeHint(codeText) : null;
 
   const submitForm = handleSubmit((link) => {
     Keyboard.dismiss();
@@ -68,7 +74,7 @@ export function LinkKitScreen(): ReactNode {
             label="Link kit"
             onPress={submitForm}
             isBusy={isPending}
-            isDisabled={formState.errors.code !== undefined}
+            isDisabled={isCodeInvalid}
           />
         </>
       }
@@ -95,9 +101,11 @@ export function LinkKitScreen(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        keyboardType="ascii-capable"
         returnKeyType="done"
         className="tracking-[3px]"
       />
+      {lookalikeHint !== null && <Banner icon="bulb-outline" message={lookalikeHint} isAlert />}
       <DateField
         label="When did you collect your sample?"
         hint={`Within the last ${MAX_SAMPLE_AGE_DAYS} days`}
