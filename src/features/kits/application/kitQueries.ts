@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { forgetQuestionnaire } from "@/features/questionnaire/application/questionnaireQueries";
+import { eraseStoredAnswers } from "@/features/questionnaire/application/questionnaireQueries";
 import { useAccountScope, useApi } from "@/shared/account/accountScope";
 import { hasErrorCode } from "@/shared/api/apiError";
 import { readData } from "@/shared/api/client";
@@ -76,7 +76,7 @@ export function useDeleteKitLink(
     async onSuccess() {
       onDeleted();
       updateCachedKits(scope.queryClient, (kits) => kits.filter((kit) => kit.code !== code));
-      await forgetQuestionnaire(scope, code);
+      await eraseStoredAnswers(scope, code);
     },
   });
 }

@@ -82,7 +82,7 @@ export function useSubmitQuestionnaire(code: string): Submission {
 }
 
 /** Erases a kit's answers from the device, after its link is deleted. */
-export async function forgetQuestionnaire(
+export async function eraseStoredAnswers(
   { queryClient, storage }: AccountScope,
   code: string,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import { createFoodGuide } from "@/features/foods/domain/foodGuide";
 import type { DietaryRestrictions } from "@/features/foods/domain/types";
 import { buildFoodScore, buildFoodScores, INGREDIENTS } from "@dev/testing/foodFixtures";
 
-import { listFoodsToEat, selectFittingFoods } from "./leadingFoods";
+import { listFoodsToEat, selectRelatedFoods } from "./leadingFoods";
 
 function buildGuide(
   restrictions: Partial<DietaryRestrictions> = {},
@@ -17,7 +17,7 @@ function buildGuide(
 }
 
 test("fitting foods are taken from each of the score's categories in turn", () => {
-  const foods = selectFittingFoods(buildGuide(), "microbiome_diversity", 4);
+  const foods = selectRelatedFoods(buildGuide(), "microbiome_diversity", 4);
 
   expect(foods.map(({ name }) => name)).toEqual(["Lentils", "Broccoli", "Kiwi", "Peanut"]);
 });
@@ -40,5 +40,5 @@ test("a food that the reference lacks is not suggested to a vegan", () => {
 });
 
 test("no food is suggested for the Autoimmunity Index", () => {
-  expect(selectFittingFoods(buildGuide(), "autoimmunity_index", 4)).toEqual([]);
+  expect(selectRelatedFoods(buildGuide(), "autoimmunity_index", 4)).toEqual([]);
 });

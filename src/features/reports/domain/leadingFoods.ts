@@ -43,7 +43,7 @@ export function listFoodsToAvoid(guide: FoodGuide): FoodScore[] {
 }
 
 /** The best Eat often foods for a score, taken from each of its categories in turn. */
-export function selectFittingFoods(guide: FoodGuide, key: ScoreKey, count: number): FoodScore[] {
+export function selectRelatedFoods(guide: FoodGuide, key: ScoreKey, count: number): FoodScore[] {
   const foods = listFoodsToEat(guide);
   return CATEGORIES_BY_SCORE[key]
     .flatMap((category) =>

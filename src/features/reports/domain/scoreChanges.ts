@@ -5,8 +5,8 @@ import { SCORE_DEFINITIONS } from "./scoreDefinitions";
 import { getDisplayValue } from "./scoreDisplay";
 
 /** Results vary between samples, so a smaller difference is not reported as a change. */
-export const MIN_CHANGE_POINTS = 10;
-export const MIN_CHANGE_YEARS = 4;
+const MIN_CHANGE_POINTS = 10;
+const MIN_CHANGE_YEARS = 4;
 
 export const SMALL_CHANGE_NOTICE = `Results vary between samples, so a difference of under ${MIN_CHANGE_POINTS} points or ${MIN_CHANGE_YEARS} years counts as about the same.`;
 

@@ -6,3 +6,9 @@ test.each(SCORE_KEYS)("the explanation of %s gives no dose and calls nothing saf
 
   expect(text).not.toMatch(/\d|\bsafe|\bcure|\bcapsule/i);
 });
+
+test.each(SCORE_KEYS)("the advice for %s suggests no allergen", (key) => {
+  expect(SCORE_EXPLANATIONS[key].advice).not.toMatch(
+    /\b(nuts?|peanuts?|sesame|soya?|eggs?|fish|wheat|yoghurt|celery)\b/i,
+  );
+});

@@ -7,7 +7,11 @@ export interface ScoreExplanation {
   caution: string;
 }
 
-/** No text here diagnoses, gives a dose or calls a food safe. */
+/** The advice is the same for every user, so this follows it. */
+export const ADVICE_NOTICE =
+  "This is general advice. Your allergies and your food guide come first.";
+
+/** No text here diagnoses, gives a dose, calls a food safe or suggests an allergen. */
 export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
   microbiome_age: {
     meaning:
@@ -21,7 +25,7 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     meaning:
       "This score reflects how many kinds of microbes were in your sample and how evenly they share the space. A varied, plant-rich diet is linked with higher diversity.",
     advice:
-      "Aim for variety through the week: vegetables, fruit, beans, whole grains, nuts and seeds all feed different microbes. Add fibre gradually, as a sudden rise can cause wind.",
+      "Aim for variety through the week: different vegetables, fruits, beans and whole grains feed different microbes. Add fibre gradually, as a sudden rise can cause wind.",
     caution:
       "Diversity differs widely between healthy people. It can dip for a while after antibiotics, a stomach bug or loose stools.",
   },
@@ -31,7 +35,7 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     advice:
       "Much of the microbiome usually recovers by itself over weeks to months. Fibre-rich foods feed the bacteria that are returning.",
     caution:
-      "Never skip or stop a prescribed antibiotic because of this score. See your doctor if you have diarrhoea that is severe or lasts during or after a course.",
+      "Never skip or stop a prescribed antibiotic because of this score. See your doctor about severe or lasting diarrhoea during or after a course.",
   },
   metabolic_score: {
     meaning:
@@ -45,7 +49,7 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     meaning:
       "You cannot digest fibre and some starches yourself. Gut microbes ferment them into short-chain fatty acids, which nourish the lining of the bowel. This score estimates how well your microbes are equipped for that.",
     advice:
-      "Whole grains, beans, lentils and fruit give these microbes something to work on. Build up slowly and drink enough.",
+      "Whole grains, beans, lentils and fruit give these microbes something to work on. Build up slowly and drink enough water.",
     caution:
       "It does not show how your blood sugar responds to a meal, and is no reason to cut out carbohydrates.",
   },
@@ -76,7 +80,7 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     meaning:
       "Lactose is the sugar in milk. Whatever your own enzymes leave undigested is fermented by gut microbes, and some do that with less wind and discomfort than others. Despite its name, a higher score means better tolerance.",
     advice:
-      "Go by how you feel. If milk gives you no trouble, this score alone is no reason to give it up. If it does, note when it happens and tell your doctor.",
+      "Go by how you feel. If milk gives you no trouble, this score alone is no reason to give it up. If it upsets you, note when it happens and tell your doctor.",
     caution:
       "This is not a test for lactose intolerance or milk allergy. If you have a milk allergy, keep avoiding milk whatever the score.",
   },
@@ -84,9 +88,9 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     meaning:
       "Gluten is a protein in wheat, barley and rye. This score compares your microbes with patterns seen in people who do and do not report discomfort after eating it. Despite its name, a higher score means better tolerance.",
     advice:
-      "If bread or pasta seems to upset you, note your symptoms and see your doctor before you change your diet.",
+      "If bread or pasta seems to upset you, note your symptoms and see your doctor before you change your diet. Do not stop eating gluten before a coeliac test, because the test can then miss the disease.",
     caution:
-      "Do not stop eating gluten before a coeliac test, because the test can then miss the disease. This score cannot detect or rule out coeliac disease or wheat allergy. If you have either, keep to your doctor’s advice whatever the score.",
+      "This score cannot detect or rule out coeliac disease or wheat allergy. If you have either, keep to your doctor’s advice whatever the score.",
   },
   sugar_index: {
     meaning:
@@ -116,7 +120,7 @@ export const SCORE_EXPLANATIONS: Record<ScoreKey, ScoreExplanation> = {
     advice:
       "No food is proven to prevent or treat autoimmune disease through the microbiome. Keep taking any medicine that you are prescribed.",
     caution:
-      "A high score does not mean that you have an autoimmune condition or will get one, and a low score does not rule one out. Talk to your doctor about any symptom that worries you.",
+      "A high number does not mean that you have an autoimmune condition or will get one, and a low number does not rule one out. Talk to your doctor about any symptom that worries you.",
   },
   sleep_quality: {
     meaning:

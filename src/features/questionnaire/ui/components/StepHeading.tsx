@@ -14,10 +14,10 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ title, hint, illustration }: StepHeadingProps): ReactNode {
-  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const isWindowTall = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View className="items-center gap-1">
-      {hasRoom && illustration !== undefined && (
+      {isWindowTall && illustration !== undefined && (
         <IllustrationTile source={illustration} size={76} isRound />
       )}
       <Text variant="title" role="heading" className="text-center">

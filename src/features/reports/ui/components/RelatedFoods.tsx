@@ -7,19 +7,19 @@ import { Text } from "@/shared/ui/Text";
 
 import { TitledCard } from "./TitledCard";
 import { useNewestFoodGuide } from "../../application/useNewestFoodGuide";
-import { selectFittingFoods } from "../../domain/leadingFoods";
+import { selectRelatedFoods } from "../../domain/leadingFoods";
 import type { ScoreKey } from "../../domain/report";
 
 const FOOD_COUNT = 4;
 const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 /** Shows nothing until the food guide has loaded, or if no food fits the score. */
-export function FittingFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
+export function RelatedFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
   const guide = useNewestFoodGuide().data;
   const { width, fontScale } = useWindowDimensions();
   const widthClass = width / fontScale < MIN_WIDTH_FOR_ONE_ROW ? "w-1/2" : "w-1/4";
   if (!guide) return null;
-  const foods = selectFittingFoods(guide, scoreKey, FOOD_COUNT);
+  const foods = selectRelatedFoods(guide, scoreKey, FOOD_COUNT);
   if (foods.length === 0) return null;
   return (
     <TitledCard title="From your Eat often list">

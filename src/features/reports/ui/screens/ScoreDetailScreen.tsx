@@ -11,10 +11,10 @@ import { TitleBar } from "@/shared/ui/TitleBar";
 import { type ReportSelection, useSelectedReport } from "../../application/useSelectedReport";
 import type { ScoreKey } from "../../domain/report";
 import { isScoreKey, SCORE_DEFINITIONS } from "../../domain/scoreDefinitions";
-import { SCORE_EXPLANATIONS } from "../../domain/scoreExplanations";
-import { FittingFoods } from "../components/FittingFoods";
+import { ADVICE_NOTICE, SCORE_EXPLANATIONS } from "../../domain/scoreExplanations";
 import { HeroSkeleton } from "../components/HeroSkeleton";
 import { NoReportState } from "../components/NoReportState";
+import { RelatedFoods } from "../components/RelatedFoods";
 import { ScoreHistoryCard } from "../components/ScoreHistoryCard";
 import { ScoreOverview } from "../components/ScoreOverview";
 import { TitledCard } from "../components/TitledCard";
@@ -36,8 +36,11 @@ function ScoreContent({
       </TitledCard>
       <TitledCard title="What you can do">
         <Text color="textMuted">{advice}</Text>
+        <Text variant="caption" color="textMuted">
+          {ADVICE_NOTICE}
+        </Text>
       </TitledCard>
-      <FittingFoods scoreKey={scoreKey} />
+      <RelatedFoods scoreKey={scoreKey} />
       <TitledCard title="Keep in mind">
         <Text color="textMuted">{caution}</Text>
       </TitledCard>
