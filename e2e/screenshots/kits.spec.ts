@@ -10,24 +10,25 @@ test("first kit", async ({ page, openApp, captureScreen }) => {
   await captureScreen("home-empty");
 
   await pressButton(page, "Link your kit");
-  const codeInput = page.getByRole("textbox", { name: "Kit code" });
   await captureScreen("kits-link-empty");
 
-  await codeInput.fill("AOB222222X");
-  await page.getByText(/letter O be the number 0/).scrollIntoViewIfNeeded();
-  await captureScreen("kits-link-typo");
-
   await page.getByRole("button", { name: /Scan the barcode/ }).click();
-  await codeInput.fill("");
   await captureScreen("kits-link-scanning");
 
   await pressButton(page, "Stop scanning");
   await page.evaluate(() => localStorage.setItem("fake.cameraPermission", "denied"));
   await page.getByRole("button", { name: /Scan the barcode/ }).click();
+  await captureScreen("kits-link-camera-denied");
+
+  const codeInput = page.getByRole("textbox", { name: "Kit code" });
+  await codeInput.fill("AOB222222X");
+  await expect(page.getByText(/letter O be the number 0/)).toBeVisible();
+  await captureScreen("kits-link-typo");
+
   await codeInput.fill(generateKitCode());
   await pressButton(page, "Link kit");
   await expect(page.getByText("Code not found")).toBeVisible();
-  await captureScreen("kits-link-camera-denied");
+  await captureScreen("kits-link-not-found");
 
   await page.route("**/v1/kits", (route) => route.abort());
   await pressButton(page, "Link kit");

@@ -145,6 +145,23 @@ test("a scanned code is linked with one request", async () => {
   expect(server.requests.filter((request) => request === "POST /v1/kits")).toHaveLength(1);
 });
 
+test("the scanner is hidden while the code is typed", async () => {
+  await renderLinkScreen();
+
+  fireEvent(await screen.findByLabelText("Kit code"), "focus");
+
+  expect(screen.queryByText("Scan the barcode")).toBeNull();
+});
+
+test("the scanner can be shown again after typing", async () => {
+  await renderLinkScreen();
+  fireEvent(await screen.findByLabelText("Kit code"), "focus");
+
+  await pressButton("Scan instead");
+
+  expect(screen.getByText("Scan the barcode")).toBeOnTheScreen();
+});
+
 test("scanning another barcode leaves the code empty and says why", async () => {
   await renderLinkScreen({
     Viewfinder: ({ onScan }) => <Button label="Scan" onPress={() => onScan("5012345678900")} />,

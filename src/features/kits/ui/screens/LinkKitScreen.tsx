@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { z } from "zod";
@@ -13,6 +13,7 @@ import { Banner, ErrorBanner } from "@/shared/ui/Banner";
 import { Button } from "@/shared/ui/Button";
 import { DateField } from "@/shared/ui/DateField";
 import { FormTextField } from "@/shared/ui/FormTextField";
+import { IconButton } from "@/shared/ui/IconButton";
 import { FormScreen } from "@/shared/ui/Screen";
 import { Text } from "@/shared/ui/Text";
 import { TitleBar } from "@/shared/ui/TitleBar";
@@ -43,6 +44,7 @@ export function LinkKitScreen(): ReactNode {
   });
   const { field: dateField } = useController({ control, name: "collectedOn" });
   const codeText = useWatch({ control, name: "code" });
+  const [isTyping, setIsTyping] = useState(false);
 
   const isCodeError = hasErrorCode(error, "kit_not_found", "kit_linked_to_another_user");
   const isDateError = hasErrorCode(error, "collection_date_out_of_range");
@@ -62,6 +64,11 @@ export function LinkKitScreen(): ReactNode {
     if (normalizeKitCode(text).length >= KIT_CODE_LENGTH) void trigger("code");
   }
 
+  function showScanner(): void {
+    Keyboard.dismiss();
+    setIsTyping(false);
+  }
+
   return (
     <FormScreen
       header={<TitleBar title="Link your kit" />}
@@ -79,17 +86,22 @@ export function LinkKitScreen(): ReactNode {
         </>
       }
     >
-      <KitScanner
-        onScan={(code) => {
-          setValue("code", code);
-          handleCodeChange(code);
-        }}
-      />
-      <View className="flex-row items-center gap-3">
-        <View className="h-px flex-1 bg-border" />
-        <Text color="textMuted">or type it</Text>
-        <View className="h-px flex-1 bg-border" />
-      </View>
+      {/* Hidden while typing, so that the input and its error fit above the keyboard. */}
+      {!isTyping && (
+        <>
+          <KitScanner
+            onScan={(code) => {
+              setValue("code", code);
+              handleCodeChange(code);
+            }}
+          />
+          <View className="flex-row items-center gap-3">
+            <View className="h-px flex-1 bg-border" />
+            <Text color="textMuted">or type it</Text>
+            <View className="h-px flex-1 bg-border" />
+          </View>
+        </>
+      )}
       <FormTextField
         control={control}
         name="code"
@@ -97,6 +109,17 @@ export function LinkKitScreen(): ReactNode {
         hint={`${KIT_CODE_LENGTH} letters and numbers`}
         error={isCodeError ? getErrorMessage(error) : undefined}
         onChangeText={handleCodeChange}
+        onFocus={() => setIsTyping(true)}
+        trailing={
+          isTyping && (
+            <IconButton
+              icon="scan-outline"
+              label="Scan instead"
+              color="accent"
+              onPress={showScanner}
+            />
+          )
+        }
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
