@@ -7,6 +7,7 @@ import { TodaysMeals } from "@/features/meal-plan/ui/components/TodaysMeals";
 import { DailySuggestions } from "@/features/recipes/ui/components/DailySuggestions";
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
 import { ScrollScreen } from "@/shared/ui/Screen";
+import { SkeletonCards } from "@/shared/ui/Skeleton";
 
 import { HomeHeader } from "../components/HomeHeader";
 import { HowItWorks } from "../components/HowItWorks";
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <ConnectionBanner />
+      {kits.isPending && <SkeletonCards count={2} />}
       {kits.data?.length ? (
         <>
           <JournalTiles />

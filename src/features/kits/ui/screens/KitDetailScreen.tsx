@@ -68,13 +68,16 @@ export function KitDetailScreen(): ReactNode {
 
   return (
     <ScrollScreen
-      header={<TitleBar title="Your kit" actions={<KitStatusBadge status={kit.status} />} />}
+      header={<TitleBar title="Your kit" />}
       hero={
         <View>
           <Text color="onHeader">Collected {formatDate(kit.collectedOn)}</Text>
-          <Text variant="title" color="onHeader" className="tracking-[2px]" selectable>
-            {kit.code}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Text variant="title" color="onHeader" className="tracking-[2px]" selectable>
+              {kit.code}
+            </Text>
+            <KitStatusBadge status={kit.status} />
+          </View>
         </View>
       }
       footer={renderFooter(kit, () => setIsMarkingAsSent(true))}

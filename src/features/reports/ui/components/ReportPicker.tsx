@@ -29,7 +29,7 @@ export function ReportPicker({ report, reports }: ReportSelection): ReactNode {
         role="button"
         aria-label={`${date}, choose another report`}
         onPress={() => setIsOpen(true)}
-        className="-my-3 min-h-11 max-w-full flex-row items-center gap-1 self-start active:opacity-60"
+        className="-my-3 max-w-full flex-row items-center gap-1 self-start py-3 active:opacity-60"
       >
         {dateText}
         <Icon name="chevron-down" size={16} color="onHeader" />

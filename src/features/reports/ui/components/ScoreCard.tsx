@@ -38,7 +38,7 @@ export function ScoreCard({ score, report }: { score: Score; report: Report }): 
             <Text variant="title">{getDisplayValue(score, report.ageAtSampling)}</Text>
           </View>
           <View className="flex-row flex-wrap items-start justify-end gap-x-2 gap-y-1">
-            <Text variant="caption" color="textMuted" className="grow basis-32">
+            <Text variant="caption" color="textMuted" className="grow basis-36">
               {meaning}
             </Text>
             <BandBadge score={score} />

@@ -24,8 +24,8 @@ export function SimilarProfiles({ report }: { report: Report }): ReactNode {
         </Text>
         {profiles.map(({ condition, similarityPct }, index) => (
           <View key={index} className="gap-1.5">
-            <View className="flex-row gap-3">
-              <Text weight="medium" className="flex-1">
+            <View className="flex-row flex-wrap gap-x-3">
+              <Text weight="medium" className="grow basis-36">
                 {condition}
               </Text>
               <Text color="textMuted">{similarityPct}% similar</Text>
