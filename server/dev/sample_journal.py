@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.catalog.reference import get_reference
 from innerleaf.journal.models import CheckInRecord, PlantEntryRecord
-from innerleaf.journal.schemas import PlantSource
+from innerleaf.journal.schemas import PlantSource, compute_name_digest
 from innerleaf.questionnaires.schemas import Symptom
 
 DAY_COUNT = 12 * 7
@@ -42,7 +42,11 @@ def build_plant_entries(random: Random, day: date, progress: float) -> list[Plan
     species_by_name = {entry.name: entry.plant for entry in get_reference().entries}
     return [
         PlantEntryRecord(
-            date=day, name=name, source=PlantSource.PICKER, species=species_by_name[name]
+            date=day,
+            name_digest=compute_name_digest(name),
+            source=PlantSource.PICKER,
+            name=name,
+            species=species_by_name[name],
         )
         for name in random.sample(PLANT_NAMES, round(2 + 5 * progress))
     ]

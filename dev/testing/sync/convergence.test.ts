@@ -47,13 +47,15 @@ const skewsArbitrary = fc.array(fc.constantFrom(0, 2_000, -300_000, DAY_MS, -DAY
   maxLength: 3,
 });
 
+function listRowEdits(row: MergeReply["rows"][number], edits: RecordedEdit[]): RecordedEdit[] {
+  return edits.filter(({ change }) => [row.id, ...row.aliasIds].includes(change.id));
+}
+
 /**
- * The edits that should have replaced the one that `row` holds: a later one from the same device,
+ * The edits that should have replaced `winner`: a later one from the same device,
  * or one from another device that is later by more than the transit time, which no server can know.
  */
-function findLostEdits(row: MergeReply["rows"][number], edits: RecordedEdit[]): RecordedEdit[] {
-  const winner = edits[Number(row.category)]!;
-  const rowEdits = edits.filter(({ change }) => [row.id, ...row.aliasIds].includes(change.id));
+function findLostEdits(winner: RecordedEdit, rowEdits: RecordedEdit[]): RecordedEdit[] {
   const latestApparentTime = Math.max(
     ...rowEdits
       .filter(({ deviceIndex }) => deviceIndex === winner.deviceIndex)
@@ -76,10 +78,17 @@ function expectConvergence({ devices, edits }: Simulation, { result, rows }: Mer
   expect(rows.flatMap(({ id, aliasIds }) => [id, ...aliasIds]).sort()).toEqual(
     [...new Set(edits.map(({ change }) => change.id))].sort(),
   );
-  for (const row of rows) {
-    const { text, checked, deleted } = edits[Number(row.category)]!.change;
+  for (const row of rows.filter(({ deleted }) => !deleted)) {
+    const winner = edits[Number(row.category)]!;
+    const { text, checked, deleted } = winner.change;
     expect(row).toMatchObject({ text, checked, deleted });
-    expect(findLostEdits(row, edits)).toEqual([]);
+    expect(findLostEdits(winner, listRowEdits(row, edits))).toEqual([]);
+  }
+  // A tombstone has no category to identify its edit, so any deletion of the row may be the winner.
+  for (const row of rows.filter(({ deleted }) => deleted)) {
+    const rowEdits = listRowEdits(row, edits);
+    const deletions = rowEdits.filter(({ change }) => change.deleted);
+    expect(deletions.map((deletion) => findLostEdits(deletion, rowEdits))).toContainEqual([]);
   }
 }
 

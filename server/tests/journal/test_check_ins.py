@@ -1,7 +1,7 @@
 import pytest
 
 from tests.journal.builders import build_check_in
-from tests.record_sync import RecordClient, get_date
+from tests.record_sync import RecordClient, build_change, get_date
 
 
 def test_saved_check_ins_are_listed_oldest_first(check_ins):
@@ -58,6 +58,16 @@ def test_same_date_of_two_users_is_two_records(client, check_ins, other_user):
     other_check_ins.save_records(build_check_in(comfort=5))
 
     assert check_ins.list_records() == [build_check_in(comfort=1)]
+
+
+def test_deletion_erases_content(check_ins, execute_sql):
+    check_ins.save_records(build_check_in())
+
+    check_ins.post_changes(build_change(build_check_in(), deleted=True))
+
+    assert execute_sql(
+        "SELECT num_nonnulls(stool_type, comfort, symptoms, red_flags) FROM check_ins"
+    ) == [(0,)]
 
 
 def test_check_ins_are_deleted_with_account(check_ins, execute_sql):

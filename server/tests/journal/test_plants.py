@@ -15,6 +15,14 @@ def test_deleting_entry_of_meal_keeps_entry_from_picker(plants):
     assert plants.post_changes(build_change(cooked, deleted=True)).json() == [picked]
 
 
+def test_deletion_erases_content(plants, execute_sql):
+    plants.save_records(build_plant_entry())
+
+    plants.post_changes(build_change(build_plant_entry(), deleted=True))
+
+    assert execute_sql("SELECT name, species FROM plant_entries") == [(None, None)]
+
+
 def test_name_with_nul_is_rejected(plants):
     assert plants.save_records(build_plant_entry(name="ka\0le")).status_code == 422
 

@@ -47,6 +47,16 @@ def test_deleted_meal_is_not_listed(meal_plan, meal):
     assert meal_plan.post_changes(build_change(meal, deleted=True)).json() == []
 
 
+def test_deletion_erases_content(meal_plan, meal, execute_sql):
+    meal_plan.save_records(meal)
+
+    meal_plan.post_changes(build_change(meal, deleted=True))
+
+    assert execute_sql("SELECT num_nonnulls(recipe_id, servings, cooked) FROM planned_meals") == [
+        (0,)
+    ]
+
+
 def test_archived_recipe_can_be_planned(meal_plan, meal, execute_sql):
     execute_sql("UPDATE recipes SET archived = true")
 

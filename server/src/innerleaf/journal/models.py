@@ -12,14 +12,16 @@ class CheckInRecord(SyncedRecord):
     __tablename__ = "check_ins"
 
     stool_type: Mapped[int | None] = mapped_column(SmallInteger)
-    comfort: Mapped[int] = mapped_column(SmallInteger)
-    symptoms: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    red_flags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    comfort: Mapped[int | None] = mapped_column(SmallInteger)
+    symptoms: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
+    red_flags: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
 
 
 class PlantEntryRecord(SyncedRecord):
     __tablename__ = "plant_entries"
 
-    name: Mapped[str] = mapped_column(primary_key=True)
+    # The key holds a digest so that a tombstone does not need the name.
+    name_digest: Mapped[str] = mapped_column(primary_key=True)
     source: Mapped[PlantSource] = mapped_column(primary_key=True)
-    species: Mapped[str]
+    name: Mapped[str | None]
+    species: Mapped[str | None]

@@ -1,5 +1,6 @@
 from datetime import date
 from enum import StrEnum
+from hashlib import blake2b
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
@@ -46,6 +47,10 @@ class CheckIn(ApiModel):
     red_flags: Annotated[list[RedFlag], AfterValidator(deduplicate_names)]
 
 
+def compute_name_digest(name: str) -> str:
+    return blake2b(name.encode(), digest_size=16).hexdigest()
+
+
 class PlantEntry(ApiModel):
     """Identified by `date`, `name` and `source`."""
 
@@ -60,7 +65,9 @@ class CheckInChange(RecordChange, CheckIn):
 
 
 class PlantEntryChange(RecordChange, PlantEntry):
-    pass
+    @property
+    def name_digest(self) -> str:
+        return compute_name_digest(self.name)
 
 
 class CheckInSyncRequest(SyncRequest[CheckInChange]):

@@ -9,6 +9,6 @@ class PlannedMealRecord(SyncedRecord):
     __tablename__ = "planned_meals"
 
     meal_type: Mapped[MealType] = mapped_column(primary_key=True)
-    recipe_id: Mapped[int] = mapped_column(ForeignKey("recipes.id"))
-    servings: Mapped[int] = mapped_column(SmallInteger)
-    cooked: Mapped[bool]
+    recipe_id: Mapped[int | None] = mapped_column(ForeignKey("recipes.id"))
+    servings: Mapped[int | None] = mapped_column(SmallInteger)
+    cooked: Mapped[bool | None]

@@ -42,10 +42,10 @@ class ItemState(ShoppingItem):
         """Return the state of an id before its first change applies."""
         return cls(
             id=change.id,
-            text=change.text,
-            food_id=change.food_id,
-            category=change.category,
-            checked=change.checked,
+            text="",
+            food_id=None,
+            category="",
+            checked=False,
             deleted=True,
             quantities={},
             alias_ids=[],
@@ -73,6 +73,13 @@ class ItemState(ShoppingItem):
         self.quantities = merge_quantities(self.quantities, content.quantities or {})
         self.edited_at = max(self.edited_at, stamp.edited_at)
         self.device_id = stamp.device_id
+
+    def erase_content(self) -> None:
+        self.text = ""
+        self.food_id = None
+        self.category = ""
+        self.checked = False
+        self.quantities = {}
 
     def merge_duplicate(self, duplicate: "ItemState") -> None:
         """Keep this id, the later edit's content, and the amounts, ids and receipts of both."""

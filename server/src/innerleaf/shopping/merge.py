@@ -68,6 +68,8 @@ class ShoppingList:
         elif reason is None:
             # A recipe that another device added earlier still needs its amount.
             item.quantities = merge_quantities(change.quantities or {}, item.quantities)
+        if item.deleted:
+            item.erase_content()
         self._add_to_indexes(item)
         self.changed_items[item.id] = item
         return reason

@@ -13,6 +13,7 @@ class SyncedRecord(Base):
     """A user's record of one calendar date, which the app edits offline.
 
     The primary key is natural, so two offline phones that edit the same record reach one row.
+    A subclass's other columns are nullable, because a tombstone holds NULL in each.
     """
 
     __abstract__ = True

@@ -48,31 +48,38 @@ async def apply_changes(
     stored_records = await session.scalars(
         select(model).where(model.user_id == user_id, model.date.in_(dates))
     )
-    records_by_key = {_get_key(model, record): record for record in stored_records}
+    key_names = [column.name for column in model.__table__.primary_key if column.name != "user_id"]
+    records_by_key = {_get_key(record, key_names): record for record in stored_records}
 
     for change in request.changes:
-        key = _get_key(model, change)
+        key = _get_key(change, key_names)
         edited_at = correct_edit_time(change.updated_at, request.sent_at, received_at)
         record = records_by_key.get(key) or model(
-            user_id=user_id, edited_at=edited_at, fingerprints=[]
+            user_id=user_id,
+            edited_at=edited_at,
+            fingerprints=[],
+            **dict(zip(key_names, key, strict=True)),
         )
-        _apply_change(record, change, EditStamp(edited_at, request.device_id))
+        _apply_change(record, change, EditStamp(edited_at, request.device_id), key_names)
         records_by_key[key] = record
         session.add(record)
 
 
-def _get_key(model: type[SyncedRecord], source: SyncedRecord | RecordChange) -> tuple[object, ...]:
-    key_names = [column.name for column in model.__table__.primary_key if column.name != "user_id"]
+def _get_key(source: SyncedRecord | RecordChange, key_names: list[str]) -> tuple[object, ...]:
     return tuple(getattr(source, name) for name in key_names)
 
 
-def _apply_change(record: SyncedRecord, change: RecordChange, stamp: EditStamp) -> None:
+def _apply_change(
+    record: SyncedRecord, change: RecordChange, stamp: EditStamp, key_names: list[str]
+) -> None:
     fingerprint = compute_fingerprint(change)
     if fingerprint in record.fingerprints:
         return
     record.fingerprints = [*record.fingerprints, fingerprint][-MAX_FINGERPRINT_COUNT:]
     if stamp.supersedes(EditStamp(record.edited_at, record.device_id)):
-        for name, value in change.model_dump(by_alias=False, exclude={"updated_at"}).items():
-            setattr(record, name, value)
+        content = change.model_dump(by_alias=False, exclude={"updated_at", "deleted", *key_names})
+        for name, value in content.items():
+            setattr(record, name, None if change.deleted else value)
+        record.deleted = change.deleted
         record.edited_at = max(record.edited_at, stamp.edited_at)
         record.device_id = stamp.device_id

@@ -14,9 +14,9 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("stool_type", sa.SmallInteger(), nullable=True),
-        sa.Column("comfort", sa.SmallInteger(), nullable=False),
-        sa.Column("symptoms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("red_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("comfort", sa.SmallInteger(), nullable=True),
+        sa.Column("symptoms", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("red_flags", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=True),
@@ -35,9 +35,9 @@ def upgrade() -> None:
             sa.Enum("breakfast", "lunch", "dinner", name="mealtype", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("recipe_id", sa.Integer(), nullable=False),
-        sa.Column("servings", sa.SmallInteger(), nullable=False),
-        sa.Column("cooked", sa.Boolean(), nullable=False),
+        sa.Column("recipe_id", sa.Integer(), nullable=True),
+        sa.Column("servings", sa.SmallInteger(), nullable=True),
+        sa.Column("cooked", sa.Boolean(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=True),
@@ -54,7 +54,7 @@ def upgrade() -> None:
         "plant_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_digest", sa.Text(), nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -68,7 +68,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("species", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("species", sa.Text(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=True),
@@ -76,5 +77,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_plant_entries_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("user_id", "date", "name", "source", name=op.f("pk_plant_entries")),
+        sa.PrimaryKeyConstraint(
+            "user_id", "date", "name_digest", "source", name=op.f("pk_plant_entries")
+        ),
     )
