@@ -1,4 +1,4 @@
-import { buildAdditionChanges } from "@/features/shopping/domain/additions";
+import { buildAdditionChanges, buildUserAddition } from "@/features/shopping/domain/additions";
 import { buildEdit, type ShoppingChange } from "@/features/shopping/domain/shoppingItem";
 
 import type { MergeProcess } from "./mergeProcess";
@@ -129,7 +129,12 @@ export class Simulation {
     const content = "text" in action ? { text: action.text, foodId: action.foodId } : undefined;
     const edit =
       action.type === "add"
-        ? buildAdditionChanges(items, [{ ...content!, category }], () => category, updatedAt)[0]
+        ? buildAdditionChanges(
+            items,
+            [buildUserAddition({ ...content!, category })],
+            () => category,
+            updatedAt,
+          )[0]
         : item &&
           buildEdit(item, {
             ...content,

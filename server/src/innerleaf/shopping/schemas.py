@@ -14,7 +14,9 @@ MAX_SOURCE_COUNT = 200
 
 
 class Quantity(ApiModel):
-    amount: float = Field(gt=0, le=1e9)
+    amount: float | None = Field(
+        gt=0, le=1e9, description="Null if the source needs the item but states no amount."
+    )
     unit: ShortText | None
 
 

@@ -1,15 +1,17 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen, waitFor } from "expo-router/testing-library";
 
 import type { PlannedMeal } from "@/features/meal-plan/domain/plannedMeal";
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
 import type { FakeAccount } from "@dev/fake-server/state";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
-import { pressButton } from "@dev/testing/interactions";
+import { pressButton, pressControl } from "@dev/testing/interactions";
 import { buildPlantEntry } from "@dev/testing/journalFixtures";
 import { buildMeal, buildRecipes } from "@dev/testing/mealPlanFixtures";
 import { buildRecipe } from "@dev/testing/recipeFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 import { addReport } from "@dev/testing/reportFixtures";
+import { addItem } from "@dev/testing/shoppingScreen";
 
 const today = toIsoDate(new Date());
 const tomorrow = addIsoDays(today, 1);
@@ -109,7 +111,7 @@ test("unmarking a cooked meal keeps a plant that was also picked by hand", async
   backend.account.plantEntries = [pickedEntry, { ...pickedEntry, source: "dinner" }];
   await renderApp(backend);
 
-  fireEvent.press(await screen.findByRole("checkbox", { name: "Cooked dinner" }));
+  await pressControl("checkbox", "Cooked dinner");
 
   await waitFor(() => expect(backend.account.plantEntries).toEqual([pickedEntry]));
 });
@@ -136,6 +138,10 @@ describe("the shopping list", () => {
     await screen.findByText(/on your list/);
   }
 
+  function listItemTexts({ account }: { account: FakeAccount }) {
+    return account.shoppingItems.map((item) => item.text).sort();
+  }
+
   test("sums a recipe that is on several days, scaled to each day's servings", async () => {
     await renderApp(
       createWeekBackend([buildMeal(today, SOUP.id), buildMeal(tomorrow, SOUP.id, { servings: 8 })]),
@@ -155,6 +161,30 @@ describe("the shopping list", () => {
     await pressButton("View list");
 
     expect(await screen.findAllByText("50 g")).toHaveLength(2);
+  });
+
+  test("loses the ingredients of a replaced meal when the week is added again", async () => {
+    const backend = createWeekBackend([buildMeal(today, SOUP.id)]);
+    await renderApp(backend);
+    await addWeekToList();
+    await pressButton("Replace dinner");
+
+    await addWeekToList();
+
+    await waitFor(() => expect(listItemTexts(backend)).toEqual(["Garlic", "Pasta"]));
+  });
+
+  test("keeps a typed item that a replaced meal also needed", async () => {
+    const backend = createWeekBackend([buildMeal(today, SOUP.id)]);
+    await renderApp({ ...backend, url: "/shopping" });
+    await addItem("Onion");
+    act(() => router.replace("/week"));
+    await addWeekToList();
+    await pressButton("Replace dinner");
+
+    await addWeekToList();
+
+    await waitFor(() => expect(listItemTexts(backend)).toEqual(["Garlic", "Onion", "Pasta"]));
   });
 
   test("gets nothing from a meal with an allergen", async () => {

@@ -10,6 +10,7 @@ import { readShoppingList } from "./shoppingQueries";
 import {
   type Addition,
   buildAdditionChanges,
+  buildUserAddition,
   describeFood,
   describeIngredients,
   describeText,
@@ -39,8 +40,8 @@ export function useAddToShoppingList(): ShoppingAdditions {
       return changes.length;
     }
     return {
-      addText: (text) => addItems([describeText(text, guide)]),
-      addFood: (food) => addItems([describeFood(food, guide)]),
+      addText: (text) => addItems([buildUserAddition(describeText(text, guide))]),
+      addFood: (food) => addItems([buildUserAddition(describeFood(food, guide))]),
       addIngredients(sources) {
         const additions = describeIngredients(sources, guide);
         const sourceNames = sources.map(({ source }) => source);

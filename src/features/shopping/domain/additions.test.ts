@@ -7,6 +7,7 @@ import { buildShoppingItem, getTicksByText } from "@dev/testing/shoppingFixtures
 import {
   type Addition,
   buildAdditionChanges,
+  buildUserAddition,
   describeIngredients,
   describeText,
 } from "./additions";
@@ -49,7 +50,9 @@ test("typed text with an amount finds its category", () => {
 test("adding milk while it is ticked leaves one unticked row", () => {
   const items = [buildShoppingItem("milk", { checked: true })];
 
-  expect(getTicksByText(addItems(items, [describeText("Milk", guide)]))).toEqual({ milk: false });
+  const addition = buildUserAddition(describeText("Milk", guide));
+
+  expect(getTicksByText(addItems(items, [addition]))).toEqual({ milk: false });
 });
 
 test("recipe A twice and recipe B once, one lemon each, make one row of 2", () => {
@@ -86,6 +89,18 @@ test("grams add to kilograms", () => {
   const items = addRecipe(addRecipe([], "a", [["rice", 1, "kg"]]), "b", [["rice", 250, "g"]]);
 
   expect(listRows(items)).toEqual([["Rice", "1.25 kg"]]);
+});
+
+test("an ingredient without an amount records its source", () => {
+  const [salt] = addRecipe([], "a", [["salt"]]);
+
+  expect(Object.keys(salt!.quantities)).toEqual(["a"]);
+});
+
+test("an ingredient without an amount leaves the total as it is", () => {
+  const items = addRecipe(addRecipe([], "a", [["lemon", 2]]), "b", [["lemon"]]);
+
+  expect(listRows(items)).toEqual([["Lemon", "2"]]);
 });
 
 test("a range counts as its upper end", () => {

@@ -4,7 +4,13 @@ import type { Amount } from "@/shared/format/amounts";
 import { capitalize } from "@/shared/format/text";
 
 import { LocalList } from "./localList";
-import { buildQuantityRemoval, type Quantity, sumQuantities } from "./quantities";
+import {
+  addQuantity,
+  buildSourceRemoval,
+  type Quantity,
+  UNMEASURED_QUANTITY,
+  USER_SOURCE,
+} from "./quantities";
 import {
   type ItemContent,
   OTHER_CATEGORY,
@@ -20,7 +26,12 @@ export interface IngredientSource {
 }
 
 export interface Addition extends ItemContent {
-  need?: { source: string; quantity: Quantity };
+  source: string;
+  quantity: Quantity;
+}
+
+export function buildUserAddition(content: ItemContent): Addition {
+  return { ...content, source: USER_SOURCE, quantity: UNMEASURED_QUANTITY };
 }
 
 /** Finds the food and category of free text. `guide` is undefined while it loads. */
@@ -69,7 +80,8 @@ export function describeIngredients(
       const neededAmount = amountMax ?? amount;
       return {
         ...describeText(capitalize(productName), guide),
-        need: neededAmount ? { source, quantity: { amount: neededAmount, unit } } : undefined,
+        source,
+        quantity: neededAmount ? { amount: neededAmount, unit } : UNMEASURED_QUANTITY,
       };
     }),
   );
@@ -90,11 +102,8 @@ export function buildAdditionChanges(
     // The amounts of a ticked item have been bought.
     const quantities =
       changesById.get(id)?.quantities ??
-      buildQuantityRemoval(listedItem?.checked ? listedItem.quantities : {});
-    if (addition.need) {
-      const { source, quantity } = addition.need;
-      quantities[source] = sumQuantities([...(quantities[source] ?? []), quantity]);
-    }
+      buildSourceRemoval(listedItem?.checked ? Object.keys(listedItem.quantities) : []);
+    quantities[addition.source] = addQuantity(quantities[addition.source] ?? [], addition.quantity);
     const change = {
       id,
       text: listedItem?.text ?? addition.text,

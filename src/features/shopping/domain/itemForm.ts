@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 
 import { describeText } from "./additions";
-import { buildQuantityRemoval } from "./quantities";
+import { buildSourceRemoval, UNMEASURED_QUANTITY, USER_SOURCE } from "./quantities";
 import {
   cleanText,
   getTextKey,
@@ -33,10 +33,13 @@ export function buildFormEdit(
   guide: FoodGuide | undefined,
 ): Partial<ItemEdit> {
   const isRenamed = getTextKey(text) !== getTextKey(item.text);
+  const recipeSources = Object.keys(item.quantities).filter((source) => source !== USER_SOURCE);
+  const quantities = buildSourceRemoval(keepsAmounts ? [] : recipeSources);
+  if (isRenamed) quantities[USER_SOURCE] = [UNMEASURED_QUANTITY];
   return {
     text,
     category,
     foodId: isRenamed ? describeText(text, guide).foodId : item.foodId,
-    quantities: keepsAmounts ? undefined : buildQuantityRemoval(item.quantities),
+    quantities,
   };
 }

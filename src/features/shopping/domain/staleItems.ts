@@ -1,9 +1,10 @@
 import type { Addition } from "./additions";
+import { buildSourceRemoval } from "./quantities";
 import { buildEdit, getDuplicateKeys, type ItemEdit, type ShoppingItem } from "./shoppingItem";
 
 /**
  * Takes `sources` off the unticked items that `additions` no longer includes, as after a swap or
- * a replaced meal. An item that no other source needs is deleted.
+ * a replaced meal. An item that no other source needs is deleted, and the user is a source too.
  */
 export function buildStaleItemEdits(
   items: ShoppingItem[],
@@ -19,7 +20,7 @@ export function buildStaleItemEdits(
       if (staleSources.length === 0) return [];
       return buildEdit(item, {
         deleted: staleSources.length === itemSources.length,
-        quantities: Object.fromEntries(staleSources.map((source) => [source, []])),
+        quantities: buildSourceRemoval(staleSources),
       });
     });
 }

@@ -11,7 +11,7 @@ import { MAX_ITEM_COUNT, type ShoppingChange } from "../domain/shoppingItem";
 
 export const SHOPPING_ITEMS_KEY = ["shopping-items"];
 
-const quantitySchema = z.object({ amount: z.number(), unit: z.string().nullable() });
+const quantitySchema = z.object({ amount: z.number().nullable(), unit: z.string().nullable() });
 const changeSchema = z.object({
   id: z.string(),
   text: z.string(),
