@@ -18,7 +18,7 @@ test("a week planned from Home fills the shopping list, and a cooked meal the jo
   await page.getByRole("button", { name: "Add this week to my list" }).click();
   await expect.poll(() => countRecords("/v1/shopping-items")).toBeGreaterThan(30);
 
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("checkbox", { name: "Cooked dinner" }).click();
   await expect.poll(() => countRecords("/v1/journal/plants")).toBeGreaterThan(0);
   await expect(page.getByRole("img", { name: /^[1-9]\d* of 30 plants$/ })).toBeVisible();

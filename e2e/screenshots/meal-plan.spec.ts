@@ -21,7 +21,7 @@ test("planning a week", async ({ page, openApp, captureScreen }) => {
   await page.getByRole("button", { name: "Remove from my week" }).click();
   await captureScreen("week-edited");
 
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(page.getByRole("heading", { name: "Today’s meals" })).toBeVisible();
   await captureScreen("week-home");
 

@@ -1,5 +1,7 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
 import { SYMPTOM_LABELS } from "@/features/questionnaire/domain/answerLabels";
-import { formatDate } from "@/shared/format/dates";
 import { formatCount, formatList, truncateToTenths } from "@/shared/format/text";
 
 import { type CheckIn, MAX_COMFORT, type RedFlag, type SymptomRating } from "./checkIn";
@@ -68,7 +70,12 @@ export function buildDoctorPrompt(redFlags: RedFlag[]): string {
     : prompt;
 }
 
+/** "28 Dec", which fits the header and a chart's axis. */
+export function formatWeekStart(weekStart: string): string {
+  return format(parseISO(weekStart), "d MMM");
+}
+
 export function describeWeek(date: string, today: string): string {
   const weekStart = getWeekStart(date);
-  return weekStart === getWeekStart(today) ? "This week" : `Week of ${formatDate(weekStart)}`;
+  return weekStart === getWeekStart(today) ? "This week" : `Week of ${formatWeekStart(weekStart)}`;
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
 import { buildIngredient, INGREDIENTS } from "@dev/testing/foodFixtures";
 import { buildPlantEntry } from "@dev/testing/journalFixtures";
+import { buildSentKit } from "@dev/testing/kitFixtures";
 import { createBackend, renderApp } from "@dev/testing/renderApp";
 
 const today = toIsoDate(new Date());
@@ -71,4 +72,19 @@ test("a search finds a plant by its alias", async () => {
 
   await screen.findByRole("heading", { name: "Matches" });
   expect(screen.getByRole("checkbox")).toHaveAccessibleName("Aubergine");
+});
+
+test("Home states a count above the target without the target", async () => {
+  const backend = createBackend();
+  backend.account.kits = [buildSentKit(2)];
+  backend.account.plantEntries = Array.from({ length: 34 }, (_, index) => ({
+    ...buildPlantEntry(today, "onion"),
+    name: `plant ${index}`,
+    species: `species ${index}`,
+  }));
+
+  await renderApp(backend);
+
+  expect(await screen.findByLabelText("34 plants")).toBeOnTheScreen();
+  expect(screen.queryByText(/of 30/)).toBeNull();
 });

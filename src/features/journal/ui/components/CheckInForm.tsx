@@ -57,6 +57,12 @@ export function CheckInForm({ header, date, savedCheckIn }: CheckInFormProps): R
     navigateBack();
   }
 
+  function closeDoctorPrompt(): void {
+    // The sheet would otherwise stay, and take a second tap, while the screen slides away.
+    setDoctorPrompt(undefined);
+    navigateBack();
+  }
+
   const footer = (
     <>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
@@ -99,10 +105,10 @@ export function CheckInForm({ header, date, savedCheckIn }: CheckInFormProps): R
         />
       </Question>
       {doctorPrompt ? (
-        <Sheet title="Please see a doctor" onClose={navigateBack}>
+        <Sheet title="Please see a doctor" onClose={closeDoctorPrompt}>
           <Text>{doctorPrompt}</Text>
           <Text color="textMuted">Your check-in is saved. Innerleaf can’t tell the cause.</Text>
-          <Button label="I understand" onPress={navigateBack} className="mt-2" />
+          <Button label="I understand" onPress={closeDoctorPrompt} className="mt-2" />
         </Sheet>
       ) : null}
     </FormScreen>

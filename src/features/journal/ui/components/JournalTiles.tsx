@@ -6,6 +6,7 @@ import { Card } from "@/shared/ui/Card";
 import { IllustrationTile } from "@/shared/ui/Illustration";
 import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
 import { Text } from "@/shared/ui/Text";
+import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 import { useToday } from "@/shared/useToday";
 
 import { PlantRing } from "./PlantRing";
@@ -23,11 +24,12 @@ interface TileProps {
 }
 
 function Tile({ title, caption, leading, href }: TileProps): ReactNode {
+  const widthClass = useIsNarrow() ? "min-w-full" : "min-w-40";
   return (
     <Card
       hasPadding={false}
       onPress={() => router.push(href)}
-      className="min-w-40 flex-1 flex-row items-center gap-2.5 p-3"
+      className={`flex-1 flex-row items-center gap-2.5 p-3 ${widthClass}`}
     >
       {leading}
       <View className="flex-1">

@@ -1,10 +1,10 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatDate } from "@/shared/format/dates";
 import { Text } from "@/shared/ui/Text";
+
+import { formatWeekStart } from "../../domain/journalText";
 
 const BAR_AREA_HEIGHT = 88;
 const EMPTY_BAR_HEIGHT = 4;
@@ -58,7 +58,7 @@ export function WeeklyBarChart({
               maxFontSizeMultiplier={1.3}
               className={`flex-1 ${weeksPerLabel === 1 ? "text-center" : "pl-1"}`}
             >
-              {format(parseISO(weekStart), "d MMM")}
+              {formatWeekStart(weekStart)}
             </Text>
           ))}
       </View>

@@ -10,6 +10,7 @@ import { RecipeWarningBadges } from "@/features/recipes/ui/components/RecipeWarn
 import { capitalize } from "@/shared/format/text";
 import { Badge } from "@/shared/ui/Badge";
 import { Text } from "@/shared/ui/Text";
+import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 
 import type { PlannedMeal } from "../../domain/plannedMeal";
 import { findRecipe, getMealTitle } from "../../domain/week";
@@ -23,12 +24,14 @@ interface MealRowProps {
 }
 
 export function MealRow({ meal, catalog, onPress, trailing }: MealRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const rankedRecipe = findRecipe(catalog, meal);
   const score = rankedRecipe?.assessment.score ?? null;
   const totalMinutes = rankedRecipe?.recipe.totalMinutes;
   const warnings = rankedRecipe
     ? listRecipeWarnings(rankedRecipe.assessment, catalog.guide.restrictions.dietType)
     : [];
+  const scoreBadge = score !== null && warnings.length === 0 && <FoodScoreBadge score={score} />;
   return (
     <View className="-mr-2 flex-row items-center">
       <Pressable
@@ -40,14 +43,12 @@ export function MealRow({ meal, catalog, onPress, trailing }: MealRowProps): Rea
           <RecipeImage imageUrl={rankedRecipe.recipe.imageUrl} className="h-14 w-14 rounded-tile" />
         )}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="caption" color="textMuted">
-              {capitalize(meal.mealType)}
-              {totalMinutes ? ` · ${formatDuration(totalMinutes)}` : ""}
-            </Text>
-            {score !== null && warnings.length === 0 && <FoodScoreBadge score={score} />}
-          </View>
+          <Text variant="caption" color="textMuted">
+            {capitalize(meal.mealType)}
+            {totalMinutes ? ` · ${formatDuration(totalMinutes)}` : ""}
+          </Text>
           <Text weight="medium">{getMealTitle(catalog, meal)}</Text>
+          {isNarrow && <View className="flex-row">{scoreBadge}</View>}
           <RecipeWarningBadges warnings={warnings} />
           {!rankedRecipe && (
             <Badge
@@ -57,6 +58,7 @@ export function MealRow({ meal, catalog, onPress, trailing }: MealRowProps): Rea
             />
           )}
         </View>
+        {!isNarrow && scoreBadge}
       </Pressable>
       {trailing}
     </View>
