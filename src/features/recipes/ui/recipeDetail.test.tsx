@@ -107,6 +107,19 @@ test("adding the recipe again after a swap replaces the ingredient on the list",
   expect(screen.queryByText("Garlic")).not.toBeOnTheScreen();
 });
 
+test("adding the recipe again after Undo removes a substitute without an amount", async () => {
+  await renderApp(createRecipeBackend());
+  await pressButton(SWAP_LABEL);
+  await pressButton("Add ingredients to shopping list");
+  await pressButton("Undo swap of garlic");
+
+  await pressButton("Add ingredients to shopping list");
+  await pressButton("View list");
+
+  expect(await screen.findByText("Garlic")).toBeOnTheScreen();
+  expect(screen.queryByText("Chives")).not.toBeOnTheScreen();
+});
+
 test("an imported recipe credits its author and licence", async () => {
   const credit = { author: "A. Cook", url: "https://example.org/dal", licence: "CC0" };
 

@@ -51,6 +51,13 @@ test("without a report, recipes are listed and allergies still apply", async () 
   expect(screen.queryByText("Rice pudding")).not.toBeOnTheScreen();
 });
 
+test("without a report, a recipe outside the diet is hidden", async () => {
+  await renderApp(createRecipeBackend({ dietType: "vegan" }));
+
+  expect(await screen.findByText("1 recipe hidden for your diet")).toBeOnTheScreen();
+  expect(screen.queryByText("Rice pudding")).not.toBeOnTheScreen();
+});
+
 test("a recipe with an allergen is rated Avoid whatever its score", async () => {
   const backend = createScoredBackend();
   backend.account.profile.excludedFoods = ["lentils"];
