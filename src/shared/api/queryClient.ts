@@ -14,7 +14,7 @@ const STALE_TIME_MS = 30_000;
  * The first element of a query key is the resource name that the server's events use, or one of
  * these, which select another kind of storage.
  */
-export const FILE_BACKED_RESOURCES = [
+const FILE_BACKED_RESOURCES = [
   "recipe-index",
   "recipe",
   "favourites",
