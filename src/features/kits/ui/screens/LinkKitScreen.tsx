@@ -142,7 +142,7 @@ export function LinkKitScreen(): ReactNode {
         }}
       />
       <Button
-        label="Sample older than that? Contact support"
+        label="Older sample? Contact support"
         variant="link"
         isCompact
         className="-ml-1 -mt-3 self-start"
