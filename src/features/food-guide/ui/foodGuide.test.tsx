@@ -67,7 +67,7 @@ test("a food outside the diet is labelled and listed last", async () => {
 test("a food that the reference lacks is marked for a user with allergies", async () => {
   await openGuide({ allergies: ["milk"] }, [buildFoodScore("protein bar", 9)]);
 
-  expect(screen.getByText("Not checked for allergies")).toBeOnTheScreen();
+  expect(screen.getByText("Contents not checked")).toBeOnTheScreen();
 });
 
 test("search finds a food in another group", async () => {

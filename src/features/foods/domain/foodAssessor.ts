@@ -40,6 +40,7 @@ export function createFoodAssessor(
   reference: IngredientReference,
 ): (text: ParsedText, otherNames: ParsedText[], foods: FoodScore[]) => FoodAssessment {
   const { allergies, excludedFoods, dietType } = restrictions;
+  const hasRestrictedDiet = dietType !== null && dietType !== "omnivore";
   const findExcludedFoods = createExcludedFoodFinder(excludedFoods, reference);
 
   return (text, otherNames, foods) => {
@@ -67,7 +68,7 @@ export function createFoodAssessor(
     }
 
     const worstFood = findWorstFood(foods);
-    const isUnchecked = text.isUnrecognized && hasAllergies(restrictions);
+    const isUnchecked = text.isUnrecognized && (hasAllergies(restrictions) || hasRestrictedDiet);
     return {
       ingredients,
       foods,

@@ -146,6 +146,9 @@ describe("unrecognized text", () => {
     "sweet and sour chicken",
     "vegan cheese",
     "2 whites",
+    "onion rings",
+    "lemon bars",
+    "oat milk (or regular)",
     "rice with 花生",
     "rice 🥜",
   ])("%j is unrecognized", (text) => {
@@ -165,6 +168,7 @@ describe("unrecognized text", () => {
   test.each<Partial<DietaryRestrictions>>([
     { allergies: ["peanuts"] },
     { excludedFoods: ["kiwi"] },
+    { dietType: "vegan" },
   ])("is unchecked and unsuitable for a user with %j", (restrictions) => {
     expect(buildGuide(restrictions).assessText("satay chicken")).toMatchObject({
       isUnchecked: true,

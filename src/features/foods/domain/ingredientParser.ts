@@ -24,6 +24,8 @@ export interface ParsedText {
 
 const FREE_CONTINUATIONS = new Set(splitWords("range run running roaming flowing of from"));
 const COMPARISON_WORDS = new Set(splitWords("size sized shaped"));
+const DISH_SHAPES = new Set(splitWords("bar drop ring square"));
+const STANDARD_KINDS = new Set(splitWords("regular ordinary"));
 const CONJUNCTIONS = new Set([SEPARATOR, ...splitWords("and or with plus")]);
 
 /** False for "eggs free range" and "fish free of bones". */
@@ -89,6 +91,15 @@ function hasUnknownWord(words: string[], mentions: Span[], ignoredSpans: Span[])
   return false;
 }
 
+/** True for "onion rings" and "oat milk or regular", whose preparation words imply another food. */
+function impliesAnotherFood(words: string[], mentions: Span[]): boolean {
+  const trailingWords = words.slice(mentions[mentions.length - 1]?.end);
+  return (
+    mentions.some(({ end }) => DISH_SHAPES.has(words[end] ?? "")) ||
+    trailingWords.some((word) => STANDARD_KINDS.has(word))
+  );
+}
+
 function parseFreeText(words: string[], reference: IngredientReference): ParsedText {
   const matches = selectLongestSpans(reference.phrases.findAll(words));
   const claims = findClaims(words, matches);
@@ -107,7 +118,8 @@ function parseFreeText(words: string[], reference: IngredientReference): ParsedT
   const isUnrecognized =
     mentions.length === 0 ||
     mentions.some((mention) => mention.claims.length > 0) ||
-    hasUnknownWord(words, mentions, ignoredSpans);
+    hasUnknownWord(words, mentions, ignoredSpans) ||
+    impliesAnotherFood(words, mentions);
   return { words, mentions, ignoredSpans, isUnrecognized };
 }
 

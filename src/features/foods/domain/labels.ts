@@ -55,7 +55,7 @@ export const FOOD_CATEGORIES: IngredientCategory[] = [
   "Other",
 ];
 
-export const UNCHECKED_LABEL = "Not checked for allergies";
+export const UNCHECKED_LABEL = "Contents not checked";
 
 /** formatFoodScore(6.96) is "6.9", so that the number never contradicts its group. */
 export function formatFoodScore(score: number): string {

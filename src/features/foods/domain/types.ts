@@ -30,7 +30,7 @@ export interface FoodAssessment {
   isOutsideDiet: boolean;
   /** The text names no entry, or has a word that is neither in one nor a preparation word. */
   isUnrecognized: boolean;
-  /** It is unrecognized and the user has allergies or excluded foods. */
+  /** It is unrecognized and the user has allergies, excluded foods or a restricted diet. */
   isUnchecked: boolean;
   /** It is no avoid food, has no allergy conflict, is within the diet and is not unchecked. */
   isSuitable: boolean;

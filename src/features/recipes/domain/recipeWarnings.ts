@@ -33,7 +33,7 @@ export function listRecipeWarnings(
 
   const uncheckedCount = ingredientAssessments.filter((entry) => entry.isUnchecked).length;
   if (uncheckedCount > 0) {
-    const message = `We couldn’t check ${formatCount(uncheckedCount, "ingredient")} for your allergies`;
+    const message = `We couldn’t check ${formatCount(uncheckedCount, "ingredient")} for your diet and allergies`;
     warnings.push({ kind: "unchecked", label: UNCHECKED_LABEL, message });
   }
 

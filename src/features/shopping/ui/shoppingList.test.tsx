@@ -92,7 +92,7 @@ test.each([
   ["Garlic", "Garlic, A food to avoid, score 2.4 out of 10"],
   ["Garlic powder", "Garlic powder, Has a food to avoid: garlic, score 2.4 out of 10"],
   ["Milk", /^Milk, Contains milk/],
-  ["Egg holders", "Egg holders, Not checked for allergies"],
+  ["Egg holders", "Egg holders, Contents not checked"],
 ])("the row of %s carries its marks", async (text, name) => {
   const backend = createListBackend(text);
   backend.account.profile.allergies = ["milk"];

@@ -36,7 +36,7 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
       )}
       {uncheckedCount > 0 && (
         <Text variant="caption" color="textMuted">
-          {formatCount(uncheckedCount, "recipe")} could not be checked for your allergies
+          {formatCount(uncheckedCount, "recipe")} could not be checked for your diet and allergies
         </Text>
       )}
     </View>
