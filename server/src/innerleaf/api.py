@@ -1,7 +1,7 @@
 """Assembles the routers into the HTTP API."""
 
 from fastapi import APIRouter, FastAPI
-from starlette.types import Lifespan
+from starlette.types import ASGIApp, Lifespan
 
 from innerleaf.account.router import router as account_router
 from innerleaf.auth.router import router as auth_router
@@ -27,6 +27,7 @@ from innerleaf.questionnaires.router import router as questionnaires_router
 from innerleaf.recipes.admin_router import router as recipes_admin_router
 from innerleaf.recipes.router import router as recipes_router
 from innerleaf.reports.router import router as reports_router
+from innerleaf.request_logging import RequestContextMiddleware
 from innerleaf.shopping.router import router as shopping_router
 
 MAX_BODY_BYTES = 1024 * 1024
@@ -51,9 +52,15 @@ V1_ROUTERS = [
 ]
 
 
+class InnerleafApi(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        """Unlike add_middleware, this also wraps the layers that send 500 and 413 responses."""
+        return RequestContextMiddleware(super().build_middleware_stack())
+
+
 def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Build the routes with no settings or connections, which suffices to export the schema."""
-    api = FastAPI(
+    api = InnerleafApi(
         title="Innerleaf API",
         version="1",
         lifespan=lifespan,

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from redis.asyncio import Redis
@@ -12,11 +13,13 @@ from innerleaf.api import build_api
 from innerleaf.auth.ip_limit import IpRateLimiter
 from innerleaf.database import Database
 from innerleaf.events.hub import EventHub
+from innerleaf.logging_config import configure_logging
 from innerleaf.recipes.index import RecipeIndexCache
-from innerleaf.request_logging import RequestContextMiddleware, configure_logging
 from innerleaf.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
+
+logger = structlog.get_logger()
 
 
 @asynccontextmanager
@@ -32,6 +35,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     app.state.recipe_index_cache = RecipeIndexCache()
     app.state.event_hub = EventHub(app.state.redis)
     subscription = asyncio.create_task(app.state.event_hub.maintain_subscription())
+    logger.info("api_started")
     yield
     subscription.cancel()
     await asyncio.wait([subscription])
@@ -44,7 +48,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging()
     app = build_api(manage_connections)
     app.state.settings = settings
-    app.add_middleware(RequestContextMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -1,6 +1,5 @@
-"""Structured request logs that hold no token, code, address or result."""
+"""Request ids, the request log and the default cache policy."""
 
-import logging
 import time
 from uuid import uuid4
 
@@ -11,19 +10,6 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 logger = structlog.get_logger()
 
 
-def configure_logging() -> None:
-    # uvicorn's access log prints the client address and the URL, which can hold a kit code.
-    logging.getLogger("uvicorn.access").disabled = True
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.JSONRenderer(),
-        ]
-    )
-
-
 class RequestContextMiddleware:
     """Assigns a request id, logs the outcome and makes `no-store` the default cache policy."""
 
@@ -31,11 +17,13 @@ class RequestContextMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = uuid4().hex
+        # It stays bound until the request's task ends, so uvicorn's exception record has it too.
+        structlog.contextvars.bind_contextvars(request_id=request_id)
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
-        request_id = uuid4().hex
         start_time = time.perf_counter()
         status_code = 500
 
@@ -48,14 +36,13 @@ class RequestContextMiddleware:
                 headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
-        with structlog.contextvars.bound_contextvars(request_id=request_id):
-            try:
-                await self.app(scope, receive, send_with_headers)
-            finally:
-                logger.info(
-                    "request",
-                    method=scope["method"],
-                    operation=getattr(scope.get("route"), "name", None),
-                    status_code=status_code,
-                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-                )
+        try:
+            await self.app(scope, receive, send_with_headers)
+        finally:
+            logger.info(
+                "request",
+                method=scope["method"],
+                operation=getattr(scope.get("route"), "name", None),
+                status_code=status_code,
+                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            )
