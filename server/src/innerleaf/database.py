@@ -1,5 +1,6 @@
 """The declarative base, the engine and the per-request session."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import Enum
@@ -13,7 +14,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
-POOL_TIMEOUT_SECONDS = 20
+# Bounds the wait for a connection, a lock or a hung server. It equals the app's request timeout.
+SESSION_TIMEOUT_SECONDS = 15
 
 
 class Base(DeclarativeBase):
@@ -46,7 +48,6 @@ class Database:
             database_url,
             pool_size=POOL_SIZE,
             max_overflow=0,
-            pool_timeout=POOL_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
@@ -61,7 +62,8 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield an autocommit session for GET, and otherwise one transaction."""
     database: Database = request.app.state.database
     is_read = request.method == "GET"
-    async with database.create_read_session() if is_read else database.create_session() as session:
+    create_session = database.create_read_session if is_read else database.create_session
+    async with asyncio.timeout(SESSION_TIMEOUT_SECONDS), create_session() as session:
         yield session
         if not is_read:
             await session.commit()

@@ -70,7 +70,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return await handle_api_error(request, UnauthorizedError())
 
     @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.TimeoutError)
+    @app.exception_handler(TimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", error_type=type(error).__name__)
         return build_error_response(

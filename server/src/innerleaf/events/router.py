@@ -12,7 +12,7 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy import exc as database_errors
 
 from innerleaf.auth.sessions import Principal, authenticate_token
-from innerleaf.database import Database
+from innerleaf.database import SESSION_TIMEOUT_SECONDS, Database
 from innerleaf.errors import UnauthorizedError
 from innerleaf.events.hub import EventHub, EventsUnavailableError, Listener
 from innerleaf.events.publisher import Resource
@@ -51,7 +51,7 @@ async def receive_token(websocket: WebSocket) -> str:
 async def check_token(websocket: WebSocket, token: str) -> Principal:
     """Hold a database connection for one statement only."""
     database: Database = websocket.app.state.database
-    async with database.create_read_session() as session:
+    async with asyncio.timeout(SESSION_TIMEOUT_SECONDS), database.create_read_session() as session:
         return await authenticate_token(session, websocket.app.state.settings, token)
 
 
@@ -98,11 +98,7 @@ async def stream_events(websocket: WebSocket) -> None:
         close_code = status.WS_1008_POLICY_VIOLATION
     except* UnauthorizedError:
         close_code = CLOSE_UNAUTHORIZED
-    except* (
-        EventsUnavailableError,
-        database_errors.OperationalError,
-        database_errors.TimeoutError,
-    ):
+    except* (EventsUnavailableError, database_errors.OperationalError, TimeoutError):
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
         close_code = None
