@@ -2,6 +2,7 @@
 
 import json
 import os
+import secrets
 import sys
 from dataclasses import dataclass
 from pathlib import Path
@@ -12,6 +13,8 @@ from sqlalchemy import make_url
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 REPOSITORY_ROOT = SERVER_DIRECTORY.parent
+SECRETS_PATH = SERVER_DIRECTORY / "dev" / "secrets.env"
+SECRET_NAMES = ["JWT_SECRET", "LAB_API_KEY", "ADMIN_API_KEY"]
 
 
 @dataclass(frozen=True)
@@ -32,10 +35,18 @@ PROFILES = {
 }
 
 
+def load_secrets() -> dict[str, str | None]:
+    """Each checkout generates its own, so the repository holds none that could reach production."""
+    if not SECRETS_PATH.exists():
+        SECRETS_PATH.write_text("".join(f"{name}={secrets.token_hex()}\n" for name in SECRET_NAMES))
+    return dotenv_values(SECRETS_PATH)
+
+
 def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") -> dict[str, str]:
     """Merge, in rising priority: derived values, dev.env, .env and the process environment."""
     profile = PROFILES[profile_name]
     file_values = {
+        **load_secrets(),
         **dotenv_values(SERVER_DIRECTORY / "dev" / "dev.env"),
         **dotenv_values(REPOSITORY_ROOT / ".env"),
     }

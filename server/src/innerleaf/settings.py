@@ -1,11 +1,11 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -46,6 +46,13 @@ class Settings(StorageSettings):
     @classmethod
     def split_origins(cls, value: str | list[str]) -> list[str]:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @model_validator(mode="after")
+    def require_distinct_secrets(self) -> Self:
+        """A shared value would let one role act as another."""
+        if len({self.jwt_secret, self.lab_api_key, self.admin_api_key}) < 3:
+            raise ValueError("JWT_SECRET, LAB_API_KEY and ADMIN_API_KEY must all differ")
+        return self
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
