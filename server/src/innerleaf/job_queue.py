@@ -1,5 +1,7 @@
 """The Celery configuration that the API and the worker share."""
 
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from typing import TYPE_CHECKING
 
@@ -12,6 +14,8 @@ DELIVER_NOTIFICATIONS_TASK = "deliver_notifications"
 BROKER_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger()
+# One thread, because importing Celery in several at once can raise ImportError.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-queue")
 
 
 @cache
@@ -23,6 +27,9 @@ def get_celery_app(redis_url: str) -> "Celery":
     app.conf.update(
         broker_connection_max_retries=None,
         broker_transport_options={
+            # Kombu would return unacknowledged tasks to Redis when the connection fails, and that
+            # attempt can crash the worker. The schedule repeats a lost task.
+            "ack_emulation": False,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },
@@ -31,12 +38,16 @@ def get_celery_app(redis_url: str) -> "Celery":
     return app
 
 
-def enqueue_notification_delivery(redis_url: str) -> None:
-    """Block until Redis responds. Run it as a background task, which uses a thread."""
+def send_task(redis_url: str, task_name: str) -> None:
+    """Block until Redis responds."""
     from kombu.exceptions import OperationalError
 
     try:
-        get_celery_app(redis_url).send_task(DELIVER_NOTIFICATIONS_TASK)
+        get_celery_app(redis_url).send_task(task_name)
     except OperationalError:
-        # The notification is in PostgreSQL, where the scheduled sweep finds it.
-        logger.warning("task_not_enqueued", task=DELIVER_NOTIFICATIONS_TASK)
+        # The work is recorded in PostgreSQL, where the scheduled run of the task finds it.
+        logger.warning("task_not_enqueued", task=task_name)
+
+
+async def enqueue_notification_delivery(redis_url: str) -> None:
+    await asyncio.wrap_future(_executor.submit(send_task, redis_url, DELIVER_NOTIFICATIONS_TASK))
