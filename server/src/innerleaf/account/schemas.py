@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, Field
 
 from innerleaf.diet import Allergen, DietType
-from innerleaf.schemas import ApiModel, ShortText
+from innerleaf.schemas import ApiModel, FailFastList, ShortText
 
 MIN_AGE = 1
 MAX_AGE = 120
@@ -30,7 +30,7 @@ def clamp_to_present(timestamp: datetime) -> datetime:
     return timestamp if datetime.fromtimestamp(0, UTC) <= timestamp <= now else now
 
 
-Allergies = Annotated[list[Allergen], AfterValidator(deduplicate_names)]
+Allergies = Annotated[FailFastList[Allergen], AfterValidator(deduplicate_names)]
 ExcludedFoods = Annotated[
     list[ShortText], Field(max_length=MAX_EXCLUDED_FOODS), AfterValidator(deduplicate_names)
 ]

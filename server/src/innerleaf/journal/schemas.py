@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 
 from innerleaf.account.schemas import deduplicate_names
 from innerleaf.questionnaires.schemas import Symptom
-from innerleaf.schemas import ApiModel, ShortText
+from innerleaf.schemas import ApiModel, FailFastList, ShortText
 from innerleaf.synced_records.schemas import RecordChange, SyncRequest
 
 
@@ -43,8 +43,8 @@ class CheckIn(ApiModel):
         description="The Bristol type, or null on a day with no stool."
     )
     comfort: Annotated[int, Field(ge=1, le=5, description="1 is the worst and 5 the best.")]
-    symptoms: Annotated[list[SymptomRating], AfterValidator(deduplicate_ratings)]
-    red_flags: Annotated[list[RedFlag], AfterValidator(deduplicate_names)]
+    symptoms: Annotated[FailFastList[SymptomRating], AfterValidator(deduplicate_ratings)]
+    red_flags: Annotated[FailFastList[RedFlag], AfterValidator(deduplicate_names)]
 
 
 def compute_name_digest(name: str) -> str:

@@ -18,7 +18,7 @@ from innerleaf.kits.models import KitStatus
 from innerleaf.questionnaires.schemas import Answers
 from innerleaf.reports.schemas import LabText, SimilarProfile, SupplementType
 from innerleaf.reports.scoring import Band, ScoreKey
-from innerleaf.schemas import ApiModel, ShortText, TrimmedText
+from innerleaf.schemas import ApiModel, FailFastList, ShortText, TrimmedText
 
 MAX_KIT_CODES = 10_000
 MAX_FOOD_SCORES = 5_000
@@ -104,7 +104,7 @@ class LabFoodScore(ApiModel):
     name: LabText
     category: ShortText
     score: StrictFloat = Field(ge=0, le=10)
-    aliases: list[LabText] = Field(default_factory=list, max_length=100)
+    aliases: FailFastList[LabText] = Field(default_factory=list, max_length=100)
 
 
 class LabSupplement(ApiModel):
@@ -117,7 +117,7 @@ class LabReport(ApiModel):
     kit_code: KitCode
     issued_at: AwareDatetime
     model_version: ShortText
-    scores: list[LabScore]
+    scores: FailFastList[LabScore]
     similar_profiles: list[SimilarProfile] = Field(max_length=100)
     food_scores: list[LabFoodScore] = Field(max_length=MAX_FOOD_SCORES)
     supplements: list[LabSupplement] = Field(max_length=100)

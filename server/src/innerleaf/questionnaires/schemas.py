@@ -12,7 +12,7 @@ from innerleaf.account.schemas import (
     deduplicate_names,
 )
 from innerleaf.diet import DietType
-from innerleaf.schemas import ApiModel
+from innerleaf.schemas import ApiModel, FailFastList
 
 
 class Sex(StrEnum):
@@ -41,7 +41,7 @@ Age = Annotated[int, Field(ge=MIN_AGE, le=MAX_AGE)]
 HeightCm = Annotated[float, Field(ge=100, le=230)]
 WeightKg = Annotated[float, Field(ge=30, le=300)]
 SleepHours = Annotated[float, Field(ge=0, le=24)]
-Symptoms = Annotated[list[Symptom], AfterValidator(deduplicate_names)]
+Symptoms = Annotated[FailFastList[Symptom], AfterValidator(deduplicate_names)]
 
 
 class DraftAnswers(ApiModel):

@@ -20,7 +20,9 @@ class Quantity(ApiModel):
     unit: ShortText | None
 
 
-QuantitiesBySource = dict[ShortText, Annotated[list[Quantity], Field(max_length=20)]]
+QuantitiesBySource = Annotated[
+    dict[ShortText, Annotated[list[Quantity], Field(max_length=20)]], Field(fail_fast=True)
+]
 
 
 class ShoppingItem(ApiModel):
