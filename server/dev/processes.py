@@ -19,10 +19,16 @@ def run_process(
     environment: dict[str, str],
     working_directory: Path = SERVER_DIRECTORY,
     output: IO[bytes] | int | None = None,
+    error_output: int | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run `command` in its own process group, and end that group on exit."""
     process = subprocess.Popen(
-        command, env=environment, cwd=working_directory, stdout=output, start_new_session=True
+        command,
+        env=environment,
+        cwd=working_directory,
+        stdout=output,
+        stderr=error_output,
+        start_new_session=True,
     )
     try:
         yield process

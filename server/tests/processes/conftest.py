@@ -1,46 +1,15 @@
 """Real API, worker and relay processes, on a Redis server that the tests may stop."""
 
 import os
-import socket
-import subprocess
 from contextlib import ExitStack, contextmanager
 
 import httpx2
 import pytest
 
 from benchmarks.harness import wait_until_listening
+from benchmarks.servers import RedisServer, find_free_port
 from dev.processes import run_process
 from dev.stack import WORKER_COMMAND, build_uvicorn_command
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
-
-
-class RedisServer:
-    """Persists nothing, so a restart loses the queue as a crash does."""
-
-    def __init__(self):
-        self._port = find_free_port()
-        self._process = ExitStack()
-        self.url = f"redis://127.0.0.1:{self._port}/0"
-
-    def start(self):
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self._port), "--save", ""]
-        self._process.enter_context(run_process(command, os.environ, output=subprocess.DEVNULL))
-        wait_until_listening(self._port)
-
-    def stop(self):
-        self._process.close()
-
-    @contextmanager
-    def simulate_outage(self):
-        self.stop()
-        try:
-            yield
-        finally:
-            self.start()
 
 
 @contextmanager
@@ -53,11 +22,9 @@ def run_http_server(factory, environment):
 
 
 @pytest.fixture(scope="package")
-def redis_server():
-    server = RedisServer()
-    server.start()
-    yield server
-    server.stop()
+def redis_server(tmp_path_factory):
+    with RedisServer(tmp_path_factory.mktemp("redis")) as server:
+        yield server
 
 
 @pytest.fixture(scope="package")
