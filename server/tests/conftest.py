@@ -15,6 +15,8 @@ from dev.fake_mail import FakeMailServer
 from innerleaf.database import Base
 from innerleaf.main import create_app
 from innerleaf.settings import Settings
+from tests.account.builders import AccountBuilder
+from tests.catalog.builders import build_recipe, format_recipe_file, run_catalog_command
 
 os.environ.update(build_environment("pytest"))
 
@@ -125,3 +127,15 @@ def lab_headers(settings):
 @pytest.fixture
 def admin_headers(settings):
     return {"Authorization": f"Bearer {settings.admin_api_key.get_secret_value()}"}
+
+
+@pytest.fixture
+def account(client, lab_headers, user):
+    return AccountBuilder(client, lab_headers, user)
+
+
+@pytest.fixture
+def recipe_id(client, settings, tmp_path, execute_sql):
+    (tmp_path / "sample.toml").write_text(format_recipe_file([build_recipe()]))
+    run_catalog_command(settings, "load", "--directory", tmp_path)
+    return execute_sql("SELECT id FROM recipes")[0].id
