@@ -42,7 +42,10 @@ module.exports = defineConfig([
   { ignores: ["server", "**/dist", "**/.expo", ".cache", "android", "ios", "**/*.generated.ts"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
+    settings: {
+      "import/internal-regex": "^@(dev)?/",
+      "import/resolver": { typescript: { project: "./tsconfig.json" } },
+    },
     rules: {
       // tsc reports these, and the plugin parses every dependency to do the same.
       "import/namespace": "off",

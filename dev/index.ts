@@ -1,6 +1,7 @@
+import { Platform } from "react-native";
+
 import { registerApp } from "@/registerApp";
 import { createDeviceServices } from "@/shared/services/deviceServices";
-import { Platform } from "react-native";
 
 import { browserFileSharer } from "./fakes/browserFileSharer";
 import { browserPdfExporter } from "./fakes/browserPdfExporter";

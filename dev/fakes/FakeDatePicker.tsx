@@ -1,8 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
 import { addIsoDays, countDaysBetween, formatDate } from "@/shared/format/dates";
 import type { DatePickerProps } from "@/shared/services/datePicker";
 import { Chip } from "@/shared/ui/Chip";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 const MAX_DAY_COUNT = 31;
 

@@ -1,8 +1,9 @@
-import type { BarcodeScanner, ViewfinderProps } from "@/shared/services/barcodeScanner";
-import { Button } from "@/shared/ui/Button";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+
+import type { BarcodeScanner, ViewfinderProps } from "@/shared/services/barcodeScanner";
+import { Button } from "@/shared/ui/Button";
 
 /** The sample data registers this kit. */
 const SAMPLE_KIT_CODE = "7KQ2M9XA4P";

@@ -1,5 +1,6 @@
-import type { Services } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Services } from "@/shared/services/services";
 
 import { FakeDatePicker } from "./FakeDatePicker";
 import { fakeBarcodeScanner } from "./fakeBarcodeScanner";

@@ -1,9 +1,10 @@
-import { IconButton } from "@/shared/ui/IconButton";
-import { Logo } from "@/shared/ui/Logo";
-import { Text } from "@/shared/ui/Text";
 import { type ReactNode, useEffect, useState } from "react";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/shared/ui/IconButton";
+import { Logo } from "@/shared/ui/Logo";
+import { Text } from "@/shared/ui/Text";
 
 import type { PreviewPushGateway, RelayedNotification } from "./previewPushGateway";
 

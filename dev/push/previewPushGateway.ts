@@ -1,6 +1,7 @@
-import type { PushPermission, PushRegistration } from "@/shared/services/pushGateway";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+
+import type { PushPermission, PushRegistration } from "@/shared/services/pushGateway";
 
 import { FakePushGateway } from "../fakes/fakePushGateway";
 

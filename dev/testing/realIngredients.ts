@@ -1,6 +1,7 @@
-import type { Ingredient } from "@/features/foods/domain/types";
 import { execFileSync } from "node:child_process";
 import path from "node:path";
+
+import type { Ingredient } from "@/features/foods/domain/types";
 
 /** The server's ingredient reference. It needs the server's packages, but no running server. */
 export function readRealIngredients(): Ingredient[] {

@@ -1,8 +1,9 @@
-import { createSessionStorage } from "@/features/auth/infrastructure/sessionStorage";
-import { type Services, ServicesContext } from "@/shared/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { act, renderRouter } from "expo-router/testing-library";
+
+import { createSessionStorage } from "@/features/auth/infrastructure/sessionStorage";
+import { type Services, ServicesContext } from "@/shared/services/services";
 
 import { FakeServer } from "../fake-server/fakeServer";
 import { addAccount, type FakeAccount } from "../fake-server/state";

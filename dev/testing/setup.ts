@@ -1,8 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { dismissToast } from "@/shared/ui/toastStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
+
+import { dismissToast } from "@/shared/ui/toastStore";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -1,5 +1,6 @@
-import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
 import { fireEvent, screen } from "expo-router/testing-library";
+
+import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
 
 import { advanceTime } from "./interactions";
 import { createBackend } from "./renderApp";

@@ -1,6 +1,7 @@
-import { getDuplicateKeys } from "@/features/shopping/domain/shoppingItem";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import fc from "fast-check";
+
+import { getDuplicateKeys } from "@/features/shopping/domain/shoppingItem";
 
 import { type MergeProcess, type MergeReply, startMergeProcess } from "./mergeProcess";
 import { type Action, type RecordedEdit, Simulation, type Step } from "./simulation";

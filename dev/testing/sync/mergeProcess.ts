@@ -1,9 +1,10 @@
-import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
-import type { Schemas } from "@/shared/api/types";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
+
+import type { ShoppingItem } from "@/features/shopping/domain/shoppingItem";
+import type { Schemas } from "@/shared/api/types";
 
 export interface MergeReply {
   result: Schemas["ShoppingSyncResult"];

@@ -1,3 +1,6 @@
+import { QueryObserver } from "@tanstack/react-query";
+import { setImmediate } from "node:timers/promises";
+
 import {
   buildShoppingItemsQuery,
   readShoppingList,
@@ -6,8 +9,6 @@ import type { ShoppingChange } from "@/features/shopping/domain/shoppingItem";
 import { shoppingChannel } from "@/features/shopping/infrastructure/shoppingChannel";
 import { type AccountScope, openAccountScope } from "@/shared/account/accountScope";
 import type { Services } from "@/shared/services/services";
-import { QueryObserver } from "@tanstack/react-query";
-import { setImmediate } from "node:timers/promises";
 
 import { createFakeServices } from "../../fakes/fakeServices";
 

@@ -31,9 +31,9 @@ export function Banner({
     <View
       role={isAlert ? "alert" : undefined}
       aria-live={isAlert ? "polite" : undefined}
-      className={`flex-row items-center gap-2 rounded-tile px-3.5 ${surfaceClass}`}
+      className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded-tile px-3.5 ${surfaceClass}`}
     >
-      <View className="flex-1 flex-row gap-2.5 py-3">
+      <View className="grow basis-3/4 flex-row gap-2.5 py-3">
         <Icon name={icon} color={text} />
         <Text color={tone === "accent" ? "text" : text} className="flex-1">
           {message}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import type { Schemas } from "@/shared/api/types";
 import { buildFoodScore, buildFoodScores } from "@dev/testing/foodFixtures";
@@ -123,6 +123,8 @@ test("a second press takes the food off the list", async () => {
 
 test("allergy flags remain after a restart without a connection", async () => {
   const { server, services, unmount } = await openGuide({ allergies: ["peanuts"] });
+  // The cache is written in a zero-delay timer, which fake timers hold back.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   unmount();
   server.isReachable = false;
   await renderApp({ server, url: "/foods", services });
