@@ -11,6 +11,8 @@ const sharedConfig = {
 module.exports = {
   // The first screen test of a cold run compiles the whole app.
   testTimeout: 120_000,
+  // Each screen suite leaves its modules in the heap, so a long run would exhaust it.
+  workerIdleMemoryLimit: "1.5GB",
   projects: [
     {
       ...sharedConfig,
