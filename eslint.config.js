@@ -105,6 +105,12 @@ module.exports = defineConfig([
       ],
     },
   },
+  // tsc does not read tests, so ESLint reports their undefined names.
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { "no-undef": "error" },
+  },
   // Playwright's fixtures call a parameter named `use`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
 ]);

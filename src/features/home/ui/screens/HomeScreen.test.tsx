@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import type { Kit } from "@/features/kits/domain/kit";
 import { formatDate } from "@/shared/format/dates";
