@@ -73,6 +73,8 @@ def print_addresses(environment: dict[str, str]) -> None:
 
 def run_stack(profile: str = "dev", lan: bool = False) -> None:
     environment = build_environment(profile, find_lan_address() if lan else "127.0.0.1")
+    # The request log would scroll the sign-in codes out of view.
+    environment.setdefault("LOG_LEVEL", "warning")
     require_free_ports(environment)
     prepare_storage(environment, recreate=profile != "dev")
 

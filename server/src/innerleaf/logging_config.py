@@ -44,15 +44,16 @@ class LibraryLogHandler(logging.Handler):
         logger.log(record.levelno, template, logger=record.name, exc_info=record.exc_info)
 
 
-def configure_logging() -> None:
+def configure_logging(log_level: str = "info") -> None:
     structlog.configure(
+        wrapper_class=structlog.make_filtering_bound_logger(log_level),
         processors=[
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.ExceptionRenderer(format_exception),
             structlog.processors.JSONRenderer(),
-        ]
+        ],
     )
     # uvicorn logs the client address and URL of each request and WebSocket at INFO.
     logging.basicConfig(handlers=[LibraryLogHandler(logging.WARNING)], force=True)

@@ -45,7 +45,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
-    configure_logging()
+    configure_logging(settings.log_level)
     app = build_api(manage_connections)
     app.state.settings = settings
     app.add_middleware(

@@ -40,6 +40,7 @@ class Settings(StorageSettings):
     smtp_password: SecretStr | None = None
     mail_from: str
     cors_origins: Annotated[list[str], NoDecode] = []
+    log_level: Literal["info", "warning", "error"] = "info"
     sign_in_ip_limit: str = "120/minute"
 
     @field_validator("cors_origins", mode="before")

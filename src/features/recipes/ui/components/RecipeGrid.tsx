@@ -25,16 +25,25 @@ interface RecipeGridProps {
   dietType: DietType | null;
 }
 
-/** For a few recipes inside a scrolling screen. */
-export function RecipeGrid({ recipes, dietType }: RecipeGridProps): ReactNode {
+/** Keyed by index, so that FlashList can recycle the cards of a row. */
+export function RecipeCells({ recipes, dietType }: RecipeGridProps): ReactNode {
   const widthClass = useCellWidthClass();
   return (
-    <View className="-m-1.5 flex-row flex-wrap">
-      {recipes.map((rankedRecipe) => (
-        <View key={rankedRecipe.recipe.id} className={`p-1.5 ${widthClass}`}>
+    <View className="flex-row flex-wrap">
+      {recipes.map((rankedRecipe, index) => (
+        <View key={index} className={`p-1.5 ${widthClass}`}>
           <RecipeCard rankedRecipe={rankedRecipe} dietType={dietType} />
         </View>
       ))}
+    </View>
+  );
+}
+
+/** For a few recipes inside a scrolling screen. */
+export function RecipeGrid(props: RecipeGridProps): ReactNode {
+  return (
+    <View className="-m-1.5">
+      <RecipeCells {...props} />
     </View>
   );
 }

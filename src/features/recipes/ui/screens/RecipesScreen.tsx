@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { ConnectionBanner } from "@/shared/sync/ConnectionBanner";
@@ -20,21 +20,34 @@ import {
 import type { RankedRecipe } from "../../domain/rankedCatalog";
 import { NoRecipesState, SearchUnavailableState } from "../components/NoRecipesState";
 import { NoScoresNotice } from "../components/NoScoresNotice";
-import { RecipeCard } from "../components/RecipeCard";
 import { RecipeFilterBar } from "../components/RecipeFilterBar";
-import { RecipeGridSkeleton, useColumnCount } from "../components/RecipeGrid";
+import { RecipeCells, RecipeGridSkeleton, useColumnCount } from "../components/RecipeGrid";
 import { ResultSummary } from "../components/ResultSummary";
 
 const MAX_QUERY_LENGTH = 200;
 // With each card's own padding, this makes the 20-point gutter.
 const LIST_PADDING = 14;
 
+// With numColumns, FlashList keeps a recycled row's old height and lets taller cards overlap.
+function splitIntoRows(recipes: RankedRecipe[], columnCount: number): RankedRecipe[][] {
+  const rows: RankedRecipe[][] = [];
+  for (let index = 0; index < recipes.length; index += columnCount) {
+    rows.push(recipes.slice(index, index + columnCount));
+  }
+  return rows;
+}
+
 export function RecipesScreen(): ReactNode {
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const resultsQuery = useRecipeResults(criteria);
   const { data: results, isSearching, searchError, retrySearch, refetch } = resultsQuery;
-  const listRef = useRef<FlashListRef<RankedRecipe>>(null);
+  const listRef = useRef<FlashListRef<RankedRecipe[]>>(null);
   const columnCount = useColumnCount();
+  const listedRecipes = results?.listedRecipes;
+  const rows = useMemo(
+    () => splitIntoRows(listedRecipes ?? [], columnCount),
+    [listedRecipes, columnCount],
+  );
   const paddingBottom = useContentBottomPadding(false);
   const refreshControl = useRefreshControl(refetch);
   const dietType = results?.catalog.guide.restrictions.dietType ?? null;
@@ -110,14 +123,9 @@ export function RecipesScreen(): ReactNode {
     >
       <FlashList
         ref={listRef}
-        data={results?.listedRecipes}
-        numColumns={columnCount}
-        keyExtractor={({ recipe }) => String(recipe.id)}
-        renderItem={({ item }) => (
-          <View className="grow p-1.5">
-            <RecipeCard rankedRecipe={item} dietType={dietType} />
-          </View>
-        )}
+        data={rows}
+        keyExtractor={(row) => row.map(({ recipe }) => recipe.id).join()}
+        renderItem={({ item }) => <RecipeCells recipes={item} dietType={dietType} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyList}
         refreshControl={refreshControl}
