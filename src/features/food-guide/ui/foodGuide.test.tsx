@@ -123,8 +123,8 @@ test("a second press takes the food off the list", async () => {
 
 test("allergy flags remain after a restart without a connection", async () => {
   const { server, services, unmount } = await openGuide({ allergies: ["peanuts"] });
-  // The cache is written in a zero-delay timer, which fake timers hold back.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  // The cache is written from a timer, which fake timers hold back.
+  await act(() => jest.advanceTimersByTimeAsync(10));
   unmount();
   server.isReachable = false;
   await renderApp({ server, url: "/foods", services });
