@@ -9,7 +9,8 @@ export function buildRecipeIndex(
   recipes: Recipe[],
   archivedRecipes: Recipe[] = [],
 ): Schemas["RecipeIndex"] {
-  const listNames = (recipe: Recipe): string[] => recipe.ingredients.map(({ name }) => name);
+  const listNames = (recipe: Recipe): string[] =>
+    recipe.ingredients.map(({ name }) => name.toLowerCase());
   const ingredientNames = [...new Set([...recipes, ...archivedRecipes].flatMap(listNames))];
   const buildEntry = (recipe: Recipe): Schemas["RecipeIndexEntry"] => {
     const { id, title, imageUrl, cuisine, course, totalMinutes } = recipe;

@@ -14,7 +14,7 @@ from innerleaf.auth.ip_limit import IpRateLimiter
 from innerleaf.database import Database
 from innerleaf.events.hub import EventHub
 from innerleaf.logging_config import configure_logging
-from innerleaf.recipes.index import RecipeIndexCache
+from innerleaf.recipes.snapshot import SnapshotCache
 from innerleaf.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
@@ -32,7 +32,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
     )
     app.state.ip_rate_limiter = IpRateLimiter(settings, app.state.redis)
-    app.state.recipe_index_cache = RecipeIndexCache()
+    app.state.snapshot_cache = SnapshotCache()
     app.state.event_hub = EventHub(app.state.redis)
     subscription = asyncio.create_task(app.state.event_hub.maintain_subscription())
     logger.info("api_started")

@@ -11,7 +11,6 @@ IMPERSONAL_TABLES = {
     "attempts",
     "catalog_revision",
     "recipes",
-    "search_words",
 }
 # The export has `users` as its profile, and no credentials.
 UNEXPORTED_TABLES = {"users", "auth_sessions", "verification_codes"}

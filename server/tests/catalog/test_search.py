@@ -1,6 +1,6 @@
 import pytest
 
-from tests.catalog.builders import build_node, build_recipe_with
+from tests.catalog.builders import build_node, build_recipe, build_recipe_with
 
 RECIPES = [
     build_recipe_with("Gluten-Free Bread", "300 g rice flour", cuisines=["British"]),
@@ -47,8 +47,11 @@ def search_titles(client, user, load_recipes, get_ids_by_title):
         pytest.param("egg", "Plain omelette", id="finished-word"),
         pytest.param("bell pepper", "Piperade", id="variety"),
         pytest.param("breakfast", "Piperade", id="course"),
+        pytest.param("brunch", "Piperade", id="course-synonym"),
         pytest.param("french", "Plain omelette", id="cuisine"),
         pytest.param("bread with rice", "Gluten-Free Bread", id="stop-word"),
+        pytest.param("tinga and", "Chicken tinga", id="trailing-stop-word"),
+        pytest.param("auberjin", "Imam bayildi", id="two-typos"),
         pytest.param("'tinga' & !(%:*\\", "Chicken tinga", id="operators"),
     ],
 )
@@ -59,6 +62,25 @@ def test_finds_only_the_expected_recipe(search_titles, query, expected_title):
 @pytest.mark.parametrize("query", ["chicken", "chiken", "chikcen"])
 def test_lists_title_matches_first(search_titles, query):
     assert search_titles(query) == ["Chicken tinga", "Sunday roast"]
+
+
+def test_orders_by_the_terms_in_the_title(search_titles, load_recipes):
+    titles = ["Broth", "Leek broth", "Welsh leek broth"]
+    load_recipes(*(build_recipe_with(title, "2 leeks", cuisines=["Welsh"]) for title in titles))
+
+    assert search_titles("welsh leek") == ["Welsh leek broth", "Leek broth", "Broth"]
+
+
+def test_a_phrase_does_not_span_two_ingredients(search_titles, import_nodes):
+    import_nodes(build_node("Salsa", recipeIngredient=["1 chilli, red", "1 onion"]))
+
+    assert search_titles("red onion") == []
+
+
+def test_finds_the_dish_type(search_titles, load_recipes):
+    load_recipes(build_recipe("Pad pak", dish_type="stir_fry"))
+
+    assert search_titles("stirfry") == ["Pad pak"]
 
 
 @pytest.mark.parametrize("query", ["%", "_", "''", "xylophone", "chicken bread", "寿司"])

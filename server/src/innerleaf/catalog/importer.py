@@ -13,7 +13,7 @@ from innerleaf.catalog.jsonld.documents import RecipeRecord, RecordProblem
 from innerleaf.catalog.jsonld.recipes import build_draft
 from innerleaf.catalog.jsonld.values import read_text, read_url
 from innerleaf.catalog.reference import get_reference
-from innerleaf.catalog.store import RecipeWriter, rebuild_search_words
+from innerleaf.catalog.store import RecipeWriter
 from innerleaf.media.photos import MAX_PHOTO_BYTES, InvalidPhotoError, store_photo
 from innerleaf.recipes.models import RecipeSource
 from innerleaf.recipes.service import start_catalog_revision
@@ -44,7 +44,6 @@ class RecipeImporter:
                 await self._writer.write_drafts(drafts)
                 drafts = []
         await self._writer.write_drafts(drafts)
-        await rebuild_search_words(self._session)
 
     async def _read_draft(self, record: RecipeRecord) -> RecipeDraft | None:
         """Return None for a rejected record. A photo that cannot be used does not reject it."""

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.catalog.drafts import RecipeDraft
 from innerleaf.catalog.retitles import match_retitled_keys
-from innerleaf.catalog.store import RecipeWriter, StoreCounts, rebuild_search_words
+from innerleaf.catalog.store import RecipeWriter, StoreCounts
 from innerleaf.recipes.models import Recipe, RecipeSource
 from innerleaf.recipes.service import start_catalog_revision
 
@@ -28,7 +28,6 @@ async def load_starter_recipes(session: AsyncSession, drafts: list[RecipeDraft])
         .returning(Recipe.id)
     )
     writer.counts.archived = len(archived_ids.all())
-    await rebuild_search_words(session)
     return writer.counts
 
 

@@ -40,12 +40,14 @@ class IngredientReference:
     def __init__(self, entries: list[ReferenceEntry]) -> None:
         self.entries = entries
         self._entries_by_name: dict[str, ReferenceEntry] = {}
+        self._entries_by_only_base_food: dict[str, list[ReferenceEntry]] = {}
         for entry in entries:
+            if len(entry.base_foods) == 1:
+                self._entries_by_only_base_food.setdefault(entry.base_foods[0], []).append(entry)
             for name in entry.normalized_names:
                 owner = self._entries_by_name.setdefault(name, entry)
                 if owner is not entry:
                     raise CatalogError(f"{name!r} names both {owner.name!r} and {entry.name!r}")
-        self.words = {word for name in self._entries_by_name for word in name.split()}
         self._check_links()
 
     def find_entry(self, name: str) -> ReferenceEntry | None:
@@ -56,8 +58,8 @@ class IngredientReference:
         """Return the kinds of `entry`, such as blue cheese and Roquefort for cheese."""
         return [
             variety
-            for other in self.entries
-            if other.base_foods == [entry.name] and other.category == entry.category
+            for other in self._entries_by_only_base_food.get(entry.name, [])
+            if other.category == entry.category
             for variety in [other, *self.list_varieties(other)]
         ]
 

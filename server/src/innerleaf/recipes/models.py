@@ -2,14 +2,12 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Identity, Index, Text, UniqueConstraint, func
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
+from sqlalchemy import Identity, Text, UniqueConstraint, func
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from innerleaf.database import Base
 from innerleaf.recipes.schemas import Course
-
-TEXT_SEARCH_CONFIGURATION = "english"
 
 
 class RecipeSource(StrEnum):
@@ -21,10 +19,7 @@ class Recipe(Base):
     """Rows are archived and never deleted, because favourites and meal plans refer to them."""
 
     __tablename__ = "recipes"
-    __table_args__ = (
-        UniqueConstraint("source", "source_key"),
-        Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
-    )
+    __table_args__ = (UniqueConstraint("source", "source_key"),)
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     source: Mapped[RecipeSource]
@@ -35,6 +30,7 @@ class Recipe(Base):
     title: Mapped[str]
     cuisine: Mapped[list[str]] = mapped_column(ARRAY(Text))
     course: Mapped[Course | None]
+    dish_type: Mapped[str | None]
     total_minutes: Mapped[int | None]
     servings: Mapped[int | None]
     ingredients: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
@@ -44,7 +40,6 @@ class Recipe(Base):
     generated_image_path: Mapped[str] = mapped_column(index=True)
     imported_photo_path: Mapped[str | None]
     uploaded_photo_path: Mapped[str | None]
-    search_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 
 IMAGE_PATH = func.coalesce(
@@ -52,27 +47,8 @@ IMAGE_PATH = func.coalesce(
 )
 
 
-class SearchWord(Base):
-    """The vocabulary against which a search word is completed or corrected."""
-
-    __tablename__ = "search_words"
-    __table_args__ = (
-        Index(
-            None,
-            "word",
-            postgresql_using="gin",
-            postgresql_ops={"word": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
-        ),
-    )
-
-    # The "C" collation lets the primary key serve prefix queries.
-    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
-    frequency: Mapped[int]
-
-
 class CatalogRevision(Base):
-    """One row, replaced on every change so that each API process rebuilds its cached index."""
+    """One row, replaced on every change so that each API process rebuilds its snapshot."""
 
     __tablename__ = "catalog_revision"
 

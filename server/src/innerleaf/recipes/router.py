@@ -7,9 +7,8 @@ from innerleaf.cached_responses import NOT_MODIFIED_RESPONSES
 from innerleaf.database import Session
 from innerleaf.errors import NotFoundError, describe_errors
 from innerleaf.recipes import service
-from innerleaf.recipes.index import IndexCache
 from innerleaf.recipes.schemas import RecipeDetail, RecipeId, RecipeIndex, RecipeSearchResult
-from innerleaf.recipes.search import search_recipe_ids
+from innerleaf.recipes.snapshot import CurrentSnapshot
 from innerleaf.schemas import WITHOUT_NUL
 
 SearchText = Annotated[str, Query(max_length=200, pattern=WITHOUT_NUL)]
@@ -18,18 +17,17 @@ router = APIRouter(prefix="/recipes", tags=["recipes"], dependencies=[Depends(ge
 
 
 @router.get("/index", response_model=RecipeIndex, responses=NOT_MODIFIED_RESPONSES)
-async def get_recipe_index(request: Request, session: Session, index_cache: IndexCache) -> Response:
+async def get_recipe_index(request: Request, snapshot: CurrentSnapshot) -> Response:
     """The whole catalog, with what the app needs to score, filter and list it."""
-    index_json = await index_cache.get_index_json(session)
-    return index_json.build_response(request)
+    return snapshot.index_json.build_response(request)
 
 
 @router.get("/search")
 async def search_recipes(
-    session: Session, query: SearchText = "", cuisine: SearchText = ""
+    snapshot: CurrentSnapshot, query: SearchText = "", cuisine: SearchText = ""
 ) -> RecipeSearchResult:
     """An empty `query` or `cuisine` does not filter."""
-    return RecipeSearchResult(recipe_ids=await search_recipe_ids(session, query, cuisine or None))
+    return RecipeSearchResult(recipe_ids=snapshot.search.find_recipe_ids(query, cuisine))
 
 
 @router.get("/{recipe_id}", responses=describe_errors(NotFoundError))

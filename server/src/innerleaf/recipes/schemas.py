@@ -64,7 +64,7 @@ class RecipeIndexEntry(RecipeSummary):
 
 
 class RecipeIndex(ApiModel):
-    ingredient_names: list[str] = Field(description="Each distinct ingredient `name` once.")
+    ingredient_names: list[str] = Field(description="Each distinct ingredient `name`, lower-cased.")
     recipes: list[RecipeIndexEntry]
     archived_recipes: list[RecipeIndexEntry] = Field(
         description="Removed from the catalog, but a favourite or meal plan can still name them."

@@ -1,4 +1,4 @@
-"""Create recipes, search words and favourites."""
+"""Create recipes and favourites."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -9,8 +9,6 @@ down_revision = "accounts_and_kits"
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS fuzzystrmatch")
     op.create_table(
         "catalog_revision",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -45,6 +43,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("dish_type", sa.Text(), nullable=True),
         sa.Column("total_minutes", sa.Integer(), nullable=True),
         sa.Column("servings", sa.Integer(), nullable=True),
         sa.Column("ingredients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -55,35 +54,11 @@ def upgrade() -> None:
         sa.Column("generated_image_path", sa.Text(), nullable=False),
         sa.Column("imported_photo_path", sa.Text(), nullable=True),
         sa.Column("uploaded_photo_path", sa.Text(), nullable=True),
-        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
         sa.UniqueConstraint("source", "source_key", name=op.f("uq_recipes_source_source_key")),
     )
     op.create_index(
         op.f("ix_recipes_generated_image_path"), "recipes", ["generated_image_path"], unique=False
-    )
-    op.create_index(
-        op.f("ix_recipes_search_vector"),
-        "recipes",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
-    )
-    op.create_table(
-        "search_words",
-        sa.Column("word", sa.Text(collation="C"), nullable=False),
-        sa.Column("frequency", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
-    )
-    op.create_index(
-        op.f("ix_search_words_word"),
-        "search_words",
-        ["word"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
-        postgresql_ops={"word": "gin_trgm_ops"},
     )
     op.create_table(
         "favourites",
