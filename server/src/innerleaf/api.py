@@ -67,6 +67,8 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
         max_body_size=MAX_BODY_BYTES,
+        # FastAPI's spans and log records hold paths and exception messages, which can be personal.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
     )
     v1_router = APIRouter(

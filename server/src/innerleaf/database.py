@@ -8,6 +8,7 @@ from typing import Annotated
 
 import sqlalchemy
 from fastapi import Depends, Request
+from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -49,12 +50,15 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             pool_pre_ping=True,
+            # Most requests are reads, so they get the level that needs no switching.
+            isolation_level="AUTOCOMMIT",
+            json_deserializer=from_json,
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )
-        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.create_read_session = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.create_read_session = async_sessionmaker(self.engine)
+        self.create_session = async_sessionmaker(
+            self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
 
 

@@ -5,6 +5,7 @@ import pytest
 
 from innerleaf.auth import sessions
 from tests.auth.helpers import get_profile_status
+from tests.polling import wait_until
 
 
 def refresh_session(client, user):
@@ -42,6 +43,17 @@ def test_expired_token_is_unauthorized(client, sign_in, monkeypatch):
     monkeypatch.setattr(sessions, "SESSION_LIFETIME", timedelta(seconds=-1))
 
     assert get_profile_status(client, sign_in().headers) == 401
+
+
+def test_token_that_expires_after_its_first_use_is_unauthorized(
+    client, sign_in, execute_sql, monkeypatch
+):
+    monkeypatch.setattr(sessions, "SESSION_LIFETIME", timedelta(seconds=4))
+    user = sign_in()
+    execute_sql("UPDATE auth_sessions SET expires_at = now() + interval '1 day'")
+    assert get_profile_status(client, user.headers) == 200
+
+    wait_until(lambda: get_profile_status(client, user.headers) == 401)
 
 
 def test_refresh_extends_the_session_to_sixty_days(client, user, execute_sql):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.account.errors import ReportDeletionUnconfirmedError
 from innerleaf.account.models import User
-from innerleaf.account.service import get_user
+from innerleaf.account.service import lock_user
 from innerleaf.auth.models import VerificationCode
 from innerleaf.kits.models import Kit, KitStatus
 from innerleaf.reports.models import Report
@@ -39,7 +39,7 @@ async def lock_user_and_kits(session: AsyncSession, user_id: UUID) -> list[Kit]:
         .where((Kit.user_id == user_id) | (Kit.sample_owner_id == user_id))
         .with_for_update()
     )
-    await get_user(session, user_id, for_update=True)
+    await lock_user(session, user_id)
     await session.execute(select_kits)
     await session.execute(select(User.id).where(User.id == user_id).with_for_update())
     return list(await session.scalars(select_kits))

@@ -1,10 +1,20 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.account.models import User
 from innerleaf.account.schemas import ProfileUpdate
 from innerleaf.errors import UnauthorizedError
+
+USER_ID = User.__table__.columns.id
+LOCK_USER = select(USER_ID).where(bindparam("user_id") == USER_ID).with_for_update(key_share=True)
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Like `get_user` with `for_update`, for a caller that needs no column of the user."""
+    if await session.scalar(LOCK_USER, {"user_id": user_id}) is None:
+        raise UnauthorizedError
 
 
 async def get_user(session: AsyncSession, user_id: UUID, *, for_update: bool = False) -> User:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -17,8 +17,9 @@ from innerleaf.settings import Settings
 SESSION_LIFETIME = timedelta(days=60)
 JWT_ALGORITHM = "HS256"
 
-SELECT_SESSION_OWNER = select(AuthSession.user_id).where(
-    AuthSession.id == bindparam("session_id"), AuthSession.expires_at > func.now()
+COLUMNS = AuthSession.__table__.columns
+SELECT_SESSION_OWNER = select(COLUMNS.user_id).where(
+    COLUMNS.id == bindparam("session_id"), COLUMNS.expires_at > func.now()
 )
 
 
@@ -56,17 +57,26 @@ async def renew_session(
     return encode_token(settings, user, session_id, expires_at)
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+@lru_cache(maxsize=4096)
+def decode_token(token: str, secret: str) -> tuple[UUID, datetime]:
+    """Return the session id and expiry time of a correctly signed token."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings.jwt_secret.get_secret_value()),
+            load_signing_key(secret),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "sub", "sid"]},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
-    session_id = UUID(claims["sid"])
+    return UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    """Only the signature check is cached. Expiry and revocation are checked on every call."""
+    session_id, expires_at = decode_token(token, settings.jwt_secret.get_secret_value())
+    if expires_at <= datetime.now(UTC):
+        raise UnauthorizedError
     user_id = await session.scalar(SELECT_SESSION_OWNER, {"session_id": session_id})
     if user_id is None:
         raise UnauthorizedError

@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from innerleaf.account.service import get_user
+from innerleaf.account.service import lock_user
 from innerleaf.favourites.models import Favourite
 from innerleaf.favourites.schemas import FavouriteRecipe
 from innerleaf.recipes.models import Recipe
@@ -31,7 +31,7 @@ async def list_favourites(session: AsyncSession, user_id: UUID) -> list[Favourit
 
 async def add_favourite(session: AsyncSession, user_id: UUID, recipe_id: int) -> None:
     # The lock keeps a concurrent account deletion from violating the foreign key.
-    await get_user(session, user_id, for_update=True)
+    await lock_user(session, user_id)
     await check_recipe_exists(session, recipe_id)
     await session.execute(
         insert(Favourite).values(user_id=user_id, recipe_id=recipe_id).on_conflict_do_nothing()

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from innerleaf.account.service import get_user
+from innerleaf.account.service import lock_user
 from innerleaf.attempt_limits import AttemptLimit, release_attempt, reserve_attempt
 from innerleaf.kits.errors import (
     CollectionDateOutOfRangeError,
@@ -80,7 +80,7 @@ async def link_kit(
     # A rejected date counts as a failure too, because that error reveals that the code exists.
     attempt_id = await reserve_attempt(session, settings, LINK_FAILURE_LIMIT, str(user_id))
     # The lock keeps the account from being deleted before the kit refers to it.
-    await get_user(session, user_id, for_update=True)
+    await lock_user(session, user_id)
     kit = await session.get(Kit, request.code, with_for_update=True)
     if kit is None or kit.is_retired:
         raise KitNotFoundError

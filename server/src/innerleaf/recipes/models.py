@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Identity, Text, UniqueConstraint, func
+from sqlalchemy import Identity, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -40,11 +40,6 @@ class Recipe(Base):
     generated_image_path: Mapped[str] = mapped_column(index=True)
     imported_photo_path: Mapped[str | None]
     uploaded_photo_path: Mapped[str | None]
-
-
-IMAGE_PATH = func.coalesce(
-    Recipe.uploaded_photo_path, Recipe.imported_photo_path, Recipe.generated_image_path
-)
 
 
 class CatalogRevision(Base):

@@ -1,31 +1,35 @@
 from uuid import uuid4
 
-from sqlalchemy import bindparam, literal, select, update
+from sqlalchemy import bindparam, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.errors import NotFoundError
 from innerleaf.media.storage import MEDIA_URL_PREFIX
-from innerleaf.recipes.models import IMAGE_PATH, CatalogRevision, Recipe
+from innerleaf.recipes.models import CatalogRevision, Recipe
 from innerleaf.recipes.schemas import RecipeDetail
 
+COLUMNS = Recipe.__table__.columns
+IMAGE_PATH = func.coalesce(
+    COLUMNS.uploaded_photo_path, COLUMNS.imported_photo_path, COLUMNS.generated_image_path
+)
 SUMMARY_COLUMNS = (
-    Recipe.id,
-    Recipe.title,
+    COLUMNS.id,
+    COLUMNS.title,
     (literal(MEDIA_URL_PREFIX) + IMAGE_PATH).label("image_url"),
-    Recipe.cuisine,
-    Recipe.course,
-    Recipe.total_minutes,
+    COLUMNS.cuisine,
+    COLUMNS.course,
+    COLUMNS.total_minutes,
 )
 DETAIL_COLUMNS = (
     *SUMMARY_COLUMNS,
-    Recipe.servings,
-    Recipe.ingredients,
-    Recipe.steps,
-    Recipe.credit,
+    COLUMNS.servings,
+    COLUMNS.ingredients,
+    COLUMNS.steps,
+    COLUMNS.credit,
 )
 
-SELECT_DETAIL = select(*DETAIL_COLUMNS).where(Recipe.id == bindparam("recipe_id"))
+SELECT_DETAIL = select(*DETAIL_COLUMNS).where(COLUMNS.id == bindparam("recipe_id"))
 
 
 class RecipeNotFoundError(NotFoundError):

@@ -19,7 +19,7 @@ from innerleaf.recipes.models import CatalogRevision, Recipe
 from innerleaf.recipes.search.engine import SearchEngine
 from innerleaf.recipes.service import SUMMARY_COLUMNS
 
-SELECT_REVISION = select(CatalogRevision.revision)
+SELECT_REVISION = select(CatalogRevision.__table__.columns.revision)
 SELECT_ROWS = select(
     *SUMMARY_COLUMNS,
     Recipe.dish_type,

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +14,10 @@ class ShoppingItemRecord(Base):
     """A live item or a tombstone. `ItemState` describes the columns."""
 
     __tablename__ = "shopping_items"
+    __table_args__ = (
+        Index("ix_shopping_items_live", "user_id", postgresql_where=text("NOT deleted")),
+        Index("ix_shopping_items_aliased", "user_id", postgresql_where=text("alias_ids <> '{}'")),
+    )
 
     user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)

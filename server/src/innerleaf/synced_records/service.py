@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from innerleaf.account.service import get_user
+from innerleaf.account.service import lock_user
 from innerleaf.clock_skew import EditStamp, compute_fingerprint, correct_edit_time
 from innerleaf.schemas import ApiModel
 from innerleaf.synced_records.models import SyncedRecord
@@ -43,7 +43,7 @@ async def apply_changes(
 ) -> None:
     received_at = datetime.now(UTC)
     # The lock makes one user's syncs, and their account deletion, run in turn.
-    await get_user(session, user_id, for_update=True)
+    await lock_user(session, user_id)
     dates = {change.date for change in request.changes}
     stored_records = await session.scalars(
         select(model).where(model.user_id == user_id, model.date.in_(dates))

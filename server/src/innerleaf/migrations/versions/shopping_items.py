@@ -29,3 +29,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_shopping_items")),
     )
+    op.create_index(
+        "ix_shopping_items_live",
+        "shopping_items",
+        ["user_id"],
+        postgresql_where=sa.text("NOT deleted"),
+    )
+    op.create_index(
+        "ix_shopping_items_aliased",
+        "shopping_items",
+        ["user_id"],
+        postgresql_where=sa.text("alias_ids <> '{}'"),
+    )
