@@ -32,7 +32,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
     )
     app.state.ip_rate_limiter = IpRateLimiter(settings, app.state.redis)
-    app.state.snapshot_cache = SnapshotCache()
+    app.state.snapshot_cache = SnapshotCache(app.state.database)
     app.state.event_hub = EventHub(app.state.redis)
     subscription = asyncio.create_task(app.state.event_hub.maintain_subscription())
     logger.info("api_started")

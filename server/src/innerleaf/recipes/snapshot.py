@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.cached_responses import CachedJson
 from innerleaf.catalog.reference import get_reference
-from innerleaf.database import Session
+from innerleaf.database import SESSION_TIMEOUT_SECONDS, Database, Session
 from innerleaf.recipes.index import build_recipe_index
 from innerleaf.recipes.models import CatalogRevision, Recipe
 from innerleaf.recipes.search.engine import SearchEngine
@@ -46,7 +46,8 @@ def build_snapshot(revision: UUID | None, rows: Sequence[RowMapping]) -> Catalog
 
 
 class SnapshotCache:
-    def __init__(self) -> None:
+    def __init__(self, database: Database) -> None:
+        self._database = database
         self._lock = asyncio.Lock()
         self._snapshot: CatalogSnapshot | None = None
 
@@ -54,14 +55,23 @@ class SnapshotCache:
         revision = await session.scalar(SELECT_REVISION)
         if self._snapshot and self._snapshot.revision == revision:
             return self._snapshot
-        # The requests that wait for a rebuild would otherwise hold every pooled connection.
+        # The requests that wait for a build would otherwise hold every pooled connection.
         await session.close()
+        # The build of a large catalog must finish even if the request that started it times out.
+        return await asyncio.shield(self._refresh_snapshot())
+
+    async def _refresh_snapshot(self) -> CatalogSnapshot:
         async with self._lock:
-            # The revision is read before the rows, so the rows are never older than their label.
-            revision = await session.scalar(SELECT_REVISION)
-            if not self._snapshot or self._snapshot.revision != revision:
+            async with (
+                asyncio.timeout(SESSION_TIMEOUT_SECONDS),
+                self._database.create_read_session() as session,
+            ):
+                # The revision is read first, so the rows are never older than their label.
+                revision = await session.scalar(SELECT_REVISION)
+                if self._snapshot and self._snapshot.revision == revision:
+                    return self._snapshot
                 rows = (await session.execute(SELECT_ROWS)).mappings().all()
-                self._snapshot = await asyncio.to_thread(build_snapshot, revision, rows)
+            self._snapshot = await asyncio.to_thread(build_snapshot, revision, rows)
             return self._snapshot
 
 
