@@ -1,11 +1,7 @@
 from datetime import UTC, datetime
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    Result,
-)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.account.service import lock_user
@@ -18,15 +14,9 @@ ITEMS_ADAPTER = TypeAdapter(list[ShoppingItem])
 STATES_ADAPTER = TypeAdapter(list[ItemState])
 
 
-def read_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
-    """`Row._asdict` takes several times as long, because it looks the names up for each row."""
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
-
-
 async def list_items(session: AsyncSession, user_id: UUID) -> list[ShoppingItem]:
     result = await session.execute(SELECT_ITEMS, {"owner_id": user_id})
-    return ITEMS_ADAPTER.validate_python(read_dicts(result))
+    return ITEMS_ADAPTER.validate_json(result.scalar_one())
 
 
 async def sync_items(
@@ -40,7 +30,7 @@ async def sync_items(
     owner = {"owner_id": user_id}
     change_ids = [change.id for change in request.changes]
     rows = await connection.execute(SELECT_STATES, owner | {"item_ids": change_ids})
-    shopping_list = ShoppingList(STATES_ADAPTER.validate_python(read_dicts(rows)))
+    shopping_list = ShoppingList(STATES_ADAPTER.validate_json(rows.scalar_one()))
 
     result = shopping_list.apply_request(request, received_at)
 

@@ -1,6 +1,8 @@
 """The SQL statements that read and write one user's items."""
 
 from sqlalchemy import (
+    Select,
+    Subquery,
     Text,
     Uuid,
     any_,
@@ -14,7 +16,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, aggregate_order_by, insert
 
 from innerleaf.shopping.item_state import ItemState
 from innerleaf.shopping.models import ShoppingItemRecord
@@ -25,11 +27,15 @@ STATE_COLUMNS = [COLUMNS[name] for name in ItemState.model_fields]
 IS_OWNED = COLUMNS.user_id == bindparam("owner_id")
 ITEM_IDS = bindparam("item_ids", type_=ARRAY(Text))
 
-SELECT_ITEMS = (
-    select(*(COLUMNS[name] for name in ShoppingItem.model_fields))
-    .where(IS_OWNED, ~COLUMNS.deleted)
-    .order_by(COLUMNS.created_at, COLUMNS.id.collate("C"))
-)
+
+def aggregate_as_json(rows: Subquery) -> Select[str]:
+    """Oldest first. pydantic decodes one JSON array faster than the driver decodes its rows."""
+    ordered_row = aggregate_order_by(rows.table_valued(), rows.c.created_at, rows.c.id.collate("C"))
+    return select(func.coalesce(cast(func.json_agg(ordered_row), Text), "[]"))
+
+
+ITEM_COLUMNS = [COLUMNS[name] for name in ShoppingItem.model_fields]
+SELECT_ITEMS = aggregate_as_json(select(*ITEM_COLUMNS).where(IS_OWNED, ~COLUMNS.deleted).subquery())
 
 # Tombstones accumulate, so each is found through an index. With `id = ANY(...)` in place of the
 # lateral lookup, or OR in place of UNION ALL, the planner scans all of the user's rows.
@@ -37,11 +43,12 @@ SELECT_TOMBSTONES = select(*STATE_COLUMNS).where(IS_OWNED, COLUMNS.deleted)
 NAMED_IDS = func.unnest(ITEM_IDS).table_valued("id").render_derived()
 NAMED_TOMBSTONE = SELECT_TOMBSTONES.where(COLUMNS.id == NAMED_IDS.c.id).limit(1).lateral()
 HAS_ALIASES = COLUMNS.alias_ids != literal_column("'{}'")
-SELECT_STATES = union_all(
+STATES = union_all(
     select(*STATE_COLUMNS).where(IS_OWNED, ~COLUMNS.deleted),
     select(NAMED_TOMBSTONE).join_from(NAMED_IDS, NAMED_TOMBSTONE, true()),
     SELECT_TOMBSTONES.where(HAS_ALIASES, COLUMNS.alias_ids.overlap(ITEM_IDS)),
-)
+).subquery()
+SELECT_STATES = aggregate_as_json(STATES)
 DELETE_ITEMS = delete(ShoppingItemRecord).where(IS_OWNED, COLUMNS.id == any_(ITEM_IDS))
 
 # The rows travel as one JSON array, so any number of them is one statement.
