@@ -13,7 +13,12 @@ module.exports = function buildConfig({ assetDirectory = "./assets" }) {
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      // AsyncStorage holds all of the health data on iOS.
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    },
     android: {
       package: APPLICATION_ID,
       // Android issues no push token without the Firebase project's google-services.json.
@@ -40,7 +45,9 @@ module.exports = function buildConfig({ assetDirectory = "./assets" }) {
       "expo-router",
       "expo-font",
       "@react-native-community/datetimepicker",
-      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+      // From Android 12, device-to-device transfers ignore allowBackup. This plugin's backup rules
+      // limit them to shared preferences, which hold no health data.
+      ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: true }],
       [
         "expo-camera",
         {

@@ -1,7 +1,7 @@
 /** The in-memory files behind this mock of expo-file-system. */
 export const contentsByUri = new Map<string, string>();
 
-export const Paths = { cache: "file:///cache" };
+export const Paths = { cache: "file:///cache", document: "file:///document" };
 
 class Entry {
   readonly uri: string;
@@ -12,12 +12,20 @@ class Entry {
 }
 
 export class File extends Entry {
+  get exists() {
+    return contentsByUri.has(this.uri);
+  }
+
   create() {
     contentsByUri.set(this.uri, "");
   }
 
   write(content: string) {
     contentsByUri.set(this.uri, content);
+  }
+
+  async text() {
+    return contentsByUri.get(this.uri);
   }
 
   async bytes() {

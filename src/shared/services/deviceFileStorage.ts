@@ -1,4 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
 import type { ListableStorage } from "@/shared/storage/keyValueStorage";
 
@@ -6,19 +8,11 @@ import type { ListableStorage } from "@/shared/storage/keyValueStorage";
 const getDirectory = (): Directory => new Directory(Paths.document, "storage");
 const getFile = (key: string): File => new File(getDirectory(), key);
 
-/**
- * On iOS, `text()` rejects for invalid UTF-8, as in a truncated file. Decoding the bytes returns
- * that content for the caller to validate, so that only an I/O error rejects.
- */
-function readText(file: File): Promise<string> {
-  return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
-}
-
 /** Stores each value as a file. A key is a file name, so it may hold only [A-Za-z0-9._-]. */
-export const deviceFileStorage: ListableStorage = {
+const documentStorage: ListableStorage = {
   async getItem(key) {
     const file = getFile(key);
-    return file.exists ? readText(file) : null;
+    return file.exists ? file.text() : null;
   },
   async setItem(key, value) {
     getDirectory().create({ idempotent: true });
@@ -33,3 +27,10 @@ export const deviceFileStorage: ListableStorage = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 };
+
+/**
+ * iOS backs up Paths.document, and expo-file-system cannot exclude a directory. AsyncStorage on iOS
+ * has no size limit, and excludes its own directory from backups.
+ */
+export const deviceFileStorage: ListableStorage =
+  Platform.OS === "ios" ? AsyncStorage : documentStorage;
