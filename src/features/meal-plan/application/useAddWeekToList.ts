@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import { buildRecipeQuery } from "@/features/recipes/application/recipeQueries";
 import { useAddToShoppingList } from "@/features/shopping/application/useAddToShoppingList";
+import { formatAdditionSummary } from "@/features/shopping/domain/additionSummary";
 import { useAccountScope } from "@/shared/account/accountScope";
 import { formatCount } from "@/shared/format/text";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
@@ -34,13 +35,13 @@ export function useAddWeekToList(week: Week): UseMutationResult<void, Error, voi
           servings,
         })),
       );
-      const itemCount = addIngredients([buildWeekSource(portions)]);
+      const summary = addIngredients([buildWeekSource(portions)]);
       const skippedCount = week.meals.filter((meal) => !meal.cooked).length - meals.length;
       const skippedNote =
         skippedCount > 0 ? `. ${formatCount(skippedCount, "meal")} with a warning left out.` : "";
       playSuccessHaptic();
       showToast({
-        message: `${formatCount(itemCount, "item")} on your list${skippedNote}`,
+        message: `${formatAdditionSummary(summary)}${skippedNote}`,
         action: { label: "View list", onPress: () => router.push("/shopping") },
       });
     },

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { act, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import type { PlannedMeal } from "@/features/meal-plan/domain/plannedMeal";
 import { addIsoDays, toIsoDate } from "@/shared/format/dates";
@@ -161,6 +161,20 @@ describe("the shopping list", () => {
     await pressButton("View list");
 
     expect(await screen.findAllByText("50 g")).toHaveLength(2);
+  });
+
+  test("keeps a tick when the same week is added again", async () => {
+    await renderApp(createWeekBackend([buildMeal(today, SOUP.id)]));
+    await addWeekToList();
+    await pressButton("View list");
+    fireEvent.press(await screen.findByRole("checkbox", { name: /^Onion/ }));
+    act(() => router.back());
+
+    await addWeekToList();
+
+    expect(screen.getByText("2 items on your list, 1 already ticked")).toBeOnTheScreen();
+    await pressButton("View list");
+    expect(await screen.findByRole("checkbox", { name: /^Onion/ })).toBeChecked();
   });
 
   test("loses the ingredients of a replaced meal when the week is added again", async () => {

@@ -7,8 +7,8 @@ import { useAccountScope } from "@/shared/account/accountScope";
 import { useEnqueue } from "@/shared/sync/useSyncQueue";
 
 import { readShoppingList } from "./shoppingQueries";
+import type { AdditionSummary } from "../domain/additionSummary";
 import {
-  type Addition,
   buildAdditionChanges,
   buildUserAddition,
   describeFood,
@@ -16,15 +16,17 @@ import {
   describeText,
   type IngredientSource,
 } from "../domain/additions";
+import { omitBoughtItemChanges } from "../domain/boughtItems";
+import type { ItemContent } from "../domain/shoppingItem";
 import { buildStaleItemEdits } from "../domain/staleItems";
 import { shoppingChannel } from "../infrastructure/shoppingChannel";
 
-/** Each function works offline, shows no message and returns the number of rows it concerns. */
+/** Each function works offline and shows no message. */
 export interface ShoppingAdditions {
-  addText(text: string): number;
-  addFood(food: FoodScore): number;
-  /** Leaves out water. Amounts from different sources add up. */
-  addIngredients(sources: IngredientSource[]): number;
+  addText(text: string): void;
+  addFood(food: FoodScore): void;
+  /** Leaves out water. Amounts from different sources add up, and unchanged ones keep their tick. */
+  addIngredients(sources: IngredientSource[]): AdditionSummary;
 }
 
 export function useAddToShoppingList(): ShoppingAdditions {
@@ -32,22 +34,24 @@ export function useAddToShoppingList(): ShoppingAdditions {
   const guide = useNewestFoodGuide().data;
   const enqueue = useEnqueue(shoppingChannel);
   return useMemo(() => {
-    function addItems(additions: Addition[]): number {
+    function addUserItem(content: ItemContent): void {
+      const additions = [buildUserAddition(content)];
       const updatedAt = new Date().toISOString();
-      const items = readShoppingList(scope);
-      const changes = buildAdditionChanges(items, additions, randomUUID, updatedAt);
-      enqueue(changes);
-      return changes.length;
+      enqueue(buildAdditionChanges(readShoppingList(scope), additions, randomUUID, updatedAt));
     }
     return {
-      addText: (text) => addItems([buildUserAddition(describeText(text, guide))]),
-      addFood: (food) => addItems([buildUserAddition(describeFood(food, guide))]),
+      addText: (text) => addUserItem(describeText(text, guide)),
+      addFood: (food) => addUserItem(describeFood(food, guide)),
       addIngredients(sources) {
+        const items = readShoppingList(scope);
         const additions = describeIngredients(sources, guide);
+        const updatedAt = new Date().toISOString();
         const sourceNames = sources.map(({ source }) => source);
-        const staleEdits = buildStaleItemEdits(readShoppingList(scope), sourceNames, additions);
-        enqueue(staleEdits.map((edit) => ({ ...edit, updatedAt: new Date().toISOString() })));
-        return addItems(additions);
+        const staleEdits = buildStaleItemEdits(items, sourceNames, additions);
+        const changes = buildAdditionChanges(items, additions, randomUUID, updatedAt);
+        const neededChanges = omitBoughtItemChanges(items, changes);
+        enqueue([...staleEdits.map((edit) => ({ ...edit, updatedAt })), ...neededChanges]);
+        return { itemCount: changes.length, tickedCount: changes.length - neededChanges.length };
       },
     };
   }, [scope, guide, enqueue]);

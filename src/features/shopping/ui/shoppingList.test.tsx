@@ -78,6 +78,16 @@ test("a food that the user is allergic to is not suggested", async () => {
   expect(screen.queryByRole("button", { name: /^Add Pasta/ })).toBeNull();
 });
 
+test("typing an item again after ticking it leaves one unticked row", async () => {
+  await renderApp(createListBackend());
+  await addItem("milk");
+  fireEvent.press(await screen.findByRole("checkbox", { name: /^milk/i }));
+
+  await addItem("Milk");
+
+  expect(screen.getByRole("checkbox", { name: /^milk/i })).not.toBeChecked();
+});
+
 test("text over 80 characters stays in the field, with the reason", async () => {
   await renderApp(createListBackend());
 

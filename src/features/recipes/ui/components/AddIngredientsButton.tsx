@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useAddToShoppingList } from "@/features/shopping/application/useAddToShoppingList";
-import { formatCount } from "@/shared/format/text";
+import { formatAdditionSummary } from "@/features/shopping/domain/additionSummary";
 import { Button } from "@/shared/ui/Button";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
 import { showToast } from "@/shared/ui/toastStore";
@@ -19,10 +19,10 @@ export function AddIngredientsButton({ recipeId, lines }: AddIngredientsButtonPr
 
   function addRecipeIngredients(): void {
     const ingredients = lines.map(({ ingredient }) => ingredient);
-    const itemCount = addIngredients([{ source: `recipe-${recipeId}`, ingredients }]);
+    const summary = addIngredients([{ source: `recipe-${recipeId}`, ingredients }]);
     playSuccessHaptic();
     showToast({
-      message: `${formatCount(itemCount, "item")} on your list`,
+      message: formatAdditionSummary(summary),
       action: { label: "View list", onPress: () => router.push("/shopping") },
     });
   }
