@@ -24,7 +24,10 @@ export function getFoodMarks(text: string, guide: FoodGuide | undefined): FoodMa
     // "Egg cups" names a food without being one, so it gets no score.
     score: isUnrecognized && !isFoodItself ? undefined : worstFood?.score,
     avoidNote: worstFood?.group === "avoid" ? avoidNote : undefined,
-    warnings: listFoodWarnings(assessment, guide.restrictions.dietType),
+    // Unrecognized text on a list is often not food, so only an allergy justifies marking it.
+    warnings: listFoodWarnings(assessment, guide.restrictions.dietType).filter(
+      ({ kind }) => kind !== "unchecked" || guide.hasAllergies,
+    ),
   };
 }
 
