@@ -3,7 +3,11 @@ import { shareAsync } from "expo-sharing";
 import { contentsByUri } from "@dev/testing/expoFileSystemMock";
 
 import { deviceFileSharer } from "./deviceFileSharer";
-import { SHARED_FILE_RETENTION_MS } from "./shareTemporaryFile";
+import {
+  SHARED_FILE_MAX_AGE_MS,
+  SHARED_FILE_RETENTION_MS,
+  SHEET_OPENING_TIMEOUT_MS,
+} from "./shareTemporaryFile";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => jest.requireActual("@dev/testing/expoFileSystemMock"));
@@ -65,4 +69,34 @@ test("the file is removed when sharing fails", async () => {
   await expect(deviceFileSharer.shareTextFile(FILE)).rejects.toThrow();
 
   expect(contentsByUri.size).toBe(0);
+});
+
+describe("a share sheet that never reports its closing", () => {
+  beforeEach(() => {
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+  });
+
+  test("does not keep the caller waiting", async () => {
+    const sharing = deviceFileSharer.shareTextFile(FILE);
+
+    jest.advanceTimersByTime(SHEET_OPENING_TIMEOUT_MS);
+
+    await expect(sharing).resolves.toBeUndefined();
+  });
+
+  test("keeps its file past the retention time, since it may still be open", async () => {
+    void deviceFileSharer.shareTextFile(FILE);
+
+    await jest.advanceTimersByTimeAsync(SHEET_OPENING_TIMEOUT_MS + SHARED_FILE_RETENTION_MS);
+
+    expect(contentsByUri.size).toBe(1);
+  });
+
+  test("has its file removed at the maximum age", async () => {
+    void deviceFileSharer.shareTextFile(FILE);
+
+    await jest.advanceTimersByTimeAsync(SHEET_OPENING_TIMEOUT_MS + SHARED_FILE_MAX_AGE_MS);
+
+    expect(contentsByUri.size).toBe(0);
+  });
 });

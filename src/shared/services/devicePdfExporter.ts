@@ -19,8 +19,11 @@ async function printToBytes(html: string): Promise<Uint8Array> {
 }
 
 export const devicePdfExporter: PdfExporter = {
-  async sharePdf({ name, html }) {
+  async sharePdf({ name, html }, onSheetClosed) {
     const content = await printToBytes(html);
-    await shareTemporaryFile({ name, content, mimeType: "application/pdf", uti: "com.adobe.pdf" });
+    await shareTemporaryFile(
+      { name, content, mimeType: "application/pdf", uti: "com.adobe.pdf" },
+      onSheetClosed,
+    );
   },
 };

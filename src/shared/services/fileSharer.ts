@@ -8,7 +8,7 @@ export interface TextFile {
 }
 
 export interface FileSharer {
-  /** Opens the share sheet. The file is removed once the receiving app has had time to read it. */
+  /** Resolves once the share sheet is open. The file is temporary. */
   shareTextFile(file: TextFile): Promise<void>;
   /** Removes every file that was shared and is still on the device, exported PDFs included. */
   removeSharedFiles(): Promise<void>;

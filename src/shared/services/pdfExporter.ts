@@ -6,6 +6,9 @@ export interface PdfSource {
 }
 
 export interface PdfExporter {
-  /** Builds an A4 PDF on the device and opens the share sheet. The file is temporary. */
-  sharePdf(source: PdfSource): Promise<void>;
+  /**
+   * Builds a temporary A4 PDF on the device, and resolves once the share sheet is open. On iOS,
+   * `onSheetClosed` may never be called.
+   */
+  sharePdf(source: PdfSource, onSheetClosed?: () => void): Promise<void>;
 }

@@ -11,11 +11,16 @@ import { buildReportDocument } from "../domain/pdf/reportDocument";
 import type { Report } from "../domain/report";
 import { renderPdfHtml } from "../infrastructure/renderPdfHtml";
 
+interface ExportOptions {
+  includeJournal: boolean;
+  onSheetClosed?: () => void;
+}
+
 export interface ReportExport {
-  /** A source of the PDF is still loading, or the PDF is being built or shared. */
+  /** A source of the PDF is still loading, or the PDF is being built. */
   isBusy: boolean;
   hasJournal: boolean;
-  exportPdf(options: { includeJournal: boolean }): Promise<void>;
+  exportPdf(options: ExportOptions): Promise<void>;
 }
 
 /** Loads the PDF's sources as soon as a report is shown, so that they are cached for offline use. */
@@ -28,7 +33,7 @@ export function useReportExport(report: Report, previousReport: Report | undefin
   const journalSummary = useJournalSummary();
 
   const { mutateAsync, isPending } = useMutation({
-    async mutationFn({ includeJournal }: { includeJournal: boolean }) {
+    async mutationFn({ includeJournal, onSheetClosed }: ExportOptions) {
       const reportDocument = buildReportDocument({
         report,
         previousReport,
@@ -38,10 +43,10 @@ export function useReportExport(report: Report, previousReport: Report | undefin
         supplements: supplements.data,
         journalSummary: includeJournal ? journalSummary.data : null,
       });
-      await pdfExporter.sharePdf({
-        name: reportDocument.fileName,
-        html: renderPdfHtml(reportDocument),
-      });
+      await pdfExporter.sharePdf(
+        { name: reportDocument.fileName, html: renderPdfHtml(reportDocument) },
+        onSheetClosed,
+      );
     },
   });
 

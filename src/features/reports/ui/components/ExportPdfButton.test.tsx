@@ -4,7 +4,10 @@ import { shareAsync } from "expo-sharing";
 
 import { HEALTH_ADVISORY } from "@/shared/healthAdvisory";
 import { devicePdfExporter } from "@/shared/services/devicePdfExporter";
-import { SHARED_FILE_RETENTION_MS } from "@/shared/services/shareTemporaryFile";
+import {
+  SHARED_FILE_RETENTION_MS,
+  SHEET_OPENING_TIMEOUT_MS,
+} from "@/shared/services/shareTemporaryFile";
 import { contentsByUri } from "@dev/testing/expoFileSystemMock";
 import { buildFoodScores } from "@dev/testing/foodFixtures";
 import { pressButton } from "@dev/testing/interactions";
@@ -164,4 +167,44 @@ test("the journal summary can be left out", async () => {
   await pressButton("Share PDF");
 
   expect(await readSharedPdf()).not.toContain("Journal");
+});
+
+test("the options close when the share sheet closes", async () => {
+  await openReport(createBackendWithJournal());
+  await pressButton("Export PDF");
+
+  await pressButton("Share PDF");
+
+  await readSharedPdf();
+  expect(screen.queryByText("PDF for your doctor")).toBeNull();
+});
+
+describe("a share sheet that never reports its closing", () => {
+  beforeEach(() => {
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+  });
+
+  const waitForSheetOpening = () =>
+    act(() => jest.advanceTimersByTimeAsync(2 * SHEET_OPENING_TIMEOUT_MS));
+
+  test("allows another export", async () => {
+    await openReport(createBackendWithReport());
+    await pressButton("Export PDF");
+    await waitForSheetOpening();
+
+    await pressButton("Export PDF");
+
+    expect(await readSharedPdf()).toContain(HEALTH_ADVISORY);
+  });
+
+  test("leaves the options open under it, ready to share again", async () => {
+    await openReport(createBackendWithJournal());
+    await pressButton("Export PDF");
+    await pressButton("Share PDF");
+    await waitForSheetOpening();
+
+    await pressButton("Share PDF");
+
+    expect(await readSharedPdf()).toContain(HEALTH_ADVISORY);
+  });
 });

@@ -41,7 +41,9 @@ function ExportOptionsSheet({
         label="Share PDF"
         icon="share-outline"
         isBusy={isBusy}
-        onPress={() => exportPdf({ includeJournal }).then(onClose, () => setHasFailed(true))}
+        onPress={() =>
+          exportPdf({ includeJournal, onSheetClosed: onClose }).catch(() => setHasFailed(true))
+        }
       />
     </Sheet>
   );
