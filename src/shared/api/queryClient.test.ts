@@ -1,3 +1,6 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { addYears } from "date-fns";
+
 import { createMemoryStorage } from "@dev/testing/memoryStorage";
 
 import { createQueryClient, UNSTORED_RESOURCE, waitForCacheWrites } from "./queryClient";
@@ -90,4 +93,62 @@ test("a search is not stored", async () => {
   await loadQuery([UNSTORED_RESOURCE, "dal"], "first");
 
   expect(await loadQuery([UNSTORED_RESOURCE, "dal"], "second")).toBe("second");
+});
+
+describe("a refetch", () => {
+  async function fetchKits(queryClient: QueryClient, data: unknown) {
+    await queryClient.fetchQuery({ queryKey: ["kits"], queryFn: async () => data, staleTime: 0 });
+    await jest.advanceTimersByTimeAsync(10);
+  }
+
+  test("of equal data writes nothing", async () => {
+    const { storage, fileStorage } = createDevice();
+    const queryClient = createQueryClient(storage, fileStorage);
+    await fetchKits(queryClient, ["stored"]);
+    const setItem = jest.spyOn(storage, "setItem");
+
+    await fetchKits(queryClient, ["stored"]);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test("of equal data after a restart writes nothing", async () => {
+    const { storage, loadQuery } = createDevice();
+    await loadQuery(["kits"], ["stored"]);
+    const setItem = jest.spyOn(storage, "setItem");
+
+    await loadQuery(["kits"], ["stored"]);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test("of changed data is stored", async () => {
+    const { loadQuery } = createDevice();
+    await loadQuery(["kits"], ["stored"]);
+
+    await loadQuery(["kits"], ["changed"]);
+
+    expect(await loadQuery(["kits"], ["fetched"])).toEqual(["changed"]);
+  });
+
+  test("of equal data repeats a write that failed", async () => {
+    const { storage, fileStorage, loadQuery } = createDevice();
+    const queryClient = createQueryClient(storage, fileStorage);
+    jest.spyOn(storage, "setItem").mockRejectedValueOnce(new Error("Disk is full"));
+    queryClient.setQueryData(["kits"], ["stored"]);
+    await waitForCacheWrites(queryClient);
+
+    await fetchKits(queryClient, ["stored"]);
+
+    expect(await loadQuery(["kits"], ["fetched"])).toEqual(["stored"]);
+  });
+});
+
+test("a stored response is restored a year after its last write", async () => {
+  const { loadQuery } = createDevice();
+  await loadQuery(["kits"], ["stored"]);
+
+  jest.setSystemTime(addYears(Date.now(), 1));
+
+  expect(await loadQuery(["kits"], ["fetched"])).toEqual(["stored"]);
 });

@@ -5,6 +5,7 @@ import { createChecksumStorage } from "@/shared/storage/checksumStorage";
 import type { KeyValueStorage } from "@/shared/storage/keyValueStorage";
 
 import { isRetryableError } from "./apiError";
+import { createQueryStorage } from "./queryStorage";
 
 /** Raise this when a cached response changes shape; older entries are then refetched. */
 const CACHE_VERSION = "1";
@@ -34,7 +35,10 @@ function createPersister(
   storage: KeyValueStorage,
 ): ReturnType<typeof experimental_createQueryPersister> {
   return experimental_createQueryPersister({
-    storage: createChecksumStorage(storage),
+    storage: createQueryStorage(createChecksumStorage(storage)),
+    // The storage serializes, so that it can skip unchanged data.
+    serialize: (query) => query,
+    deserialize: (query) => query,
     prefix: "query",
     buster: CACHE_VERSION,
     maxAge: Infinity,
