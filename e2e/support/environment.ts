@@ -15,5 +15,5 @@ const environment: Record<string, string> = JSON.parse(process.env.E2E_ENVIRONME
 
 export const APP_URL = `http://localhost:${environment.METRO_PORT}`;
 export const API_URL = environment.EXPO_PUBLIC_API_URL;
-export const INBOX_URL = environment.EXPO_PUBLIC_INBOX_URL;
+export const INBOX_URL = environment.INBOX_URL;
 export const LAB_API_KEY = environment.LAB_API_KEY;

@@ -58,6 +58,7 @@ def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") ->
         "API_PORT": str(api_port),
         "METRO_PORT": str(metro_port),
         "INBOX_PORT": str(inbox_port),
+        "INBOX_URL": f"http://127.0.0.1:{inbox_port}",
         "SMTP_PORT": str(2525 + port_offset),
         "RELAY_PORT": str(relay_port),
         "PUSH_RELAY_URL": f"http://127.0.0.1:{relay_port}",
@@ -65,7 +66,6 @@ def build_environment(profile_name: str = "dev", api_host: str = "127.0.0.1") ->
         "MEDIA_DIR": str(REPOSITORY_ROOT / ".cache" / f"media-{profile_name}"),
         "ILLUSTRATION_DIR": str(REPOSITORY_ROOT / "node_modules/@lobehub/fluent-emoji-3d/assets"),
         "EXPO_PUBLIC_API_URL": f"http://{api_host}:{api_port}",
-        "EXPO_PUBLIC_INBOX_URL": f"http://{api_host}:{inbox_port}",
         "EXPO_PUBLIC_RELAY_URL": f"http://{api_host}:{relay_port}",
     }
     if profile.redis_database is None:

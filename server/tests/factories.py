@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from dev.sample_accounts import generate_kit_code
+from dev.sample_accounts import SAMPLE_ANSWERS, generate_kit_code
 from dev.sample_reports import build_sample_report
 
 
@@ -15,19 +15,7 @@ def build_lab_headers(client) -> dict[str, str]:
 
 
 def build_answers(**overrides) -> dict:
-    return {
-        "age": 34,
-        "sex": "female",
-        "heightCm": 168,
-        "weightKg": 64.5,
-        "dietType": "omnivore",
-        "recentAntibiotics": "no",
-        "symptoms": ["bloating"],
-        "sleepHours": 7,
-        "allergies": [],
-        "excludedFoods": [],
-        **overrides,
-    }
+    return SAMPLE_ANSWERS.model_dump(mode="json") | overrides
 
 
 def register_kit(client) -> str:
