@@ -5,13 +5,18 @@ import type { ColorName } from "@/shared/theme/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useHasLargeText } from "./useHasLargeText";
 
 interface RowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Decoration, which large text leaves no room for. */
   leading?: ReactNode;
-  /** Defaults to a chevron on a pressable row, where it must not be another control. */
+  /**
+   * On a pressable row it replaces the chevron, and must not be another control. On any other row
+   * it moves below large text.
+   */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -26,16 +31,20 @@ export function Row({
   trailing,
   onPress,
 }: RowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const isTrailingBelow = hasLargeText && !onPress;
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View className="flex-1">
         <Text variant="subheading" color={titleColor}>
           {title}
         </Text>
         {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+        {isTrailingBelow && trailing ? <View className="mt-2 items-start">{trailing}</View> : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {!isTrailingBelow &&
+        (trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />))}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS}>{content}</View>;

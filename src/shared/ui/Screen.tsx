@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Footer } from "./Footer";
 import { HeaderGradient } from "./HeaderGradient";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -21,15 +22,6 @@ export function useContentBottomPadding(hasFooter: boolean): number {
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   return CONTENT_BOTTOM_PADDING + (hasFooter || isAboveTabBar ? 0 : bottom);
-}
-
-export function Footer({ children }: { children: ReactNode }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View className="gap-2 bg-surface px-5 pt-3" style={{ paddingBottom: Math.max(bottom, 16) }}>
-      {children}
-    </View>
-  );
 }
 
 /** The frame of every screen. Use it directly when the content is a FlashList. */

@@ -5,7 +5,13 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's footer, or 0 if it has none. */
+  footerHeight: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
@@ -13,4 +19,8 @@ export function showToast(toast: Toast): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+export function setFooterHeight(footerHeight: number): void {
+  useToastStore.setState({ footerHeight });
 }

@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
 
 import type { Kit } from "@/features/kits/domain/kit";
-import type { Loadable } from "@/shared/api/loadable";
-import { ErrorBanner } from "@/shared/ui/Banner";
 import { Card } from "@/shared/ui/Card";
 import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
 
 import { FirstKitCard } from "./FirstKitCard";
 import { KitCarousel } from "./KitCarousel";
 
-export function KitOverview({ kits }: { kits: Loadable<Kit[]> }): ReactNode {
-  if (kits.data?.length === 0) return <FirstKitCard />;
+/** `kits` is undefined while it loads. */
+export function KitOverview({ kits }: { kits: Kit[] | undefined }): ReactNode {
+  if (kits?.length === 0) return <FirstKitCard />;
   // The key returns the carousel to its first page when a kit is linked or deleted.
-  if (kits.data) return <KitCarousel key={kits.data.length} kits={kits.data} />;
-  if (kits.error) return <ErrorBanner error={kits.error} onRetry={kits.refetch} />;
+  if (kits) return <KitCarousel key={kits.length} kits={kits} />;
   return (
     <Card>
       <Skeleton>

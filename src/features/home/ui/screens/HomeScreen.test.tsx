@@ -113,3 +113,15 @@ test("the stored kits are shown when the server is unreachable", async () => {
 
   expect(await screen.findByText("Sent 3 days ago")).toBeOnTheScreen();
 });
+
+test("kits that cannot be loaded show the error state, and Retry loads them", async () => {
+  const backend = createBackend();
+  backend.server.isReachable = false;
+  await renderApp(backend);
+  await screen.findByRole("heading", { name: "That didn’t load" }, { timeout: 5_000 });
+  backend.server.isReachable = true;
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("button", { name: "Link your kit" })).toBeOnTheScreen();
+});

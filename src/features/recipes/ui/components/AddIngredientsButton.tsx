@@ -6,6 +6,7 @@ import { formatAdditionSummary } from "@/features/shopping/domain/additionSummar
 import { Button } from "@/shared/ui/Button";
 import { playSuccessHaptic } from "@/shared/ui/haptics";
 import { showToast } from "@/shared/ui/toastStore";
+import { useHasLargeText } from "@/shared/ui/useHasLargeText";
 
 import type { IngredientLine } from "../../domain/ingredientLines";
 
@@ -16,6 +17,7 @@ interface AddIngredientsButtonProps {
 
 export function AddIngredientsButton({ recipeId, lines }: AddIngredientsButtonProps): ReactNode {
   const { addIngredients } = useAddToShoppingList();
+  const hasLargeText = useHasLargeText();
 
   function addRecipeIngredients(): void {
     const ingredients = lines.map(({ ingredient }) => ingredient);
@@ -29,7 +31,7 @@ export function AddIngredientsButton({ recipeId, lines }: AddIngredientsButtonPr
 
   return (
     <Button
-      label="Add ingredients to shopping list"
+      label={hasLargeText ? "Add to list" : "Add ingredients to shopping list"}
       icon="bag-outline"
       onPress={addRecipeIngredients}
     />

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "@/shared/theme/theme";
+import { Footer } from "@/shared/ui/Footer";
 import { IconButton } from "@/shared/ui/IconButton";
-import { Footer } from "@/shared/ui/Screen";
 import { Text } from "@/shared/ui/Text";
 import { navigateBack } from "@/shared/ui/TitleBar";
 

@@ -1,19 +1,16 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import type { DietType } from "@/features/foods/domain/types";
 import { Card } from "@/shared/ui/Card";
 import { Skeleton, SkeletonBlock } from "@/shared/ui/Skeleton";
+import { useHasLargeText } from "@/shared/ui/useHasLargeText";
 
 import { RecipeCard } from "./RecipeCard";
 import type { RankedRecipe } from "../../domain/rankedCatalog";
 
-const MIN_TWO_COLUMN_WIDTH = 270;
-
-/** Large text needs the whole width. */
 export function useColumnCount(): 1 | 2 {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  return useHasLargeText() ? 1 : 2;
 }
 
 function useCellWidthClass(): string {

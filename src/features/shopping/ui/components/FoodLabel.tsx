@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { FoodScoreBadge } from "@/features/foods/ui/components/FoodScoreBadge";
 import { FoodWarningBadges } from "@/features/foods/ui/components/FoodWarningBadges";
 import { Text } from "@/shared/ui/Text";
+import { useHasLargeText } from "@/shared/ui/useHasLargeText";
 
 import type { FoodMarks } from "../../domain/foodMarks";
 
@@ -14,10 +15,14 @@ interface FoodLabelProps {
   isChecked?: boolean;
 }
 
-/** A name with its amounts and warnings, and its score at the end of the row. */
+/** A name with its amounts and warnings, and its score at the end of the row or below large text. */
 export function FoodLabel({ text, marks, amounts, isChecked = false }: FoodLabelProps): ReactNode {
   const { score, avoidNote, warnings } = marks;
   const hasAllergyConflict = warnings.some(({ kind }) => kind === "allergy");
+  const hasLargeText = useHasLargeText();
+  const scoreBadge = score !== undefined && !isChecked && !hasAllergyConflict && (
+    <FoodScoreBadge score={score} hasWarning={warnings.length > 0} />
+  );
   return (
     <>
       <View className="flex-1">
@@ -36,10 +41,9 @@ export function FoodLabel({ text, marks, amounts, isChecked = false }: FoodLabel
           </Text>
         ) : null}
         <FoodWarningBadges warnings={warnings} />
+        {hasLargeText && scoreBadge && <View className="mt-1 items-start">{scoreBadge}</View>}
       </View>
-      {score !== undefined && !isChecked && !hasAllergyConflict && (
-        <FoodScoreBadge score={score} hasWarning={warnings.length > 0} />
-      )}
+      {!hasLargeText && scoreBadge}
     </>
   );
 }
