@@ -29,3 +29,9 @@ export function getUsualServings(meals: PlannedMeal[]): number {
       DEFAULT_SERVINGS,
     );
 }
+
+/** Limits the result to MAX_SERVINGS. It is undefined unless `text` is a positive integer. */
+export function parseServings(text: string | undefined): number | undefined {
+  const servings = Number(text);
+  return Number.isInteger(servings) && servings > 0 ? Math.min(servings, MAX_SERVINGS) : undefined;
+}

@@ -236,6 +236,17 @@ describe("adding from a recipe", () => {
     );
   });
 
+  test("keeps the servings that were chosen on the recipe", async () => {
+    const backend = createWeekBackend([]);
+    await renderApp({ ...backend, url: `/recipe/${PASTA.id}` });
+    await pressButton("More servings");
+    await pressButton("Add to my week");
+
+    await pressButton("Add meal");
+
+    await waitFor(() => expect(backend.account.plannedMeals).toMatchObject([{ servings: 5 }]));
+  });
+
   test("is refused for a recipe with an allergen", async () => {
     const backend = createWeekBackend([], { allergies: ["gluten"] });
 

@@ -47,6 +47,28 @@ test("the servings control scales the amounts", async () => {
   expect(screen.getByText("250 g")).toBeOnTheScreen();
 });
 
+test("the heading follows the servings control", async () => {
+  await renderApp(createRecipeBackend());
+
+  await pressButton("More servings");
+
+  expect(screen.getByText(/serves 5$/)).toBeOnTheScreen();
+});
+
+test("offline, a recipe that was never opened says which recipes are saved", async () => {
+  const backend = createRecipeBackend();
+  backend.server.isReachable = false;
+
+  await renderApp(backend);
+
+  const message = await screen.findByText(
+    /^Favourites and recipes you have/,
+    {},
+    { timeout: 5_000 },
+  );
+  expect(message).toBeOnTheScreen();
+});
+
 test("a recipe without servings is scaled in batches", async () => {
   await renderApp(createRecipeBackend({ servings: null }));
 

@@ -43,6 +43,15 @@ test("Show all lists a hidden recipe with a badge that names the cause", async (
   expect(await screen.findByText("Avoid: garlic")).toBeOnTheScreen();
 });
 
+test("Show all does not call an unsuitable recipe the best match", async () => {
+  await renderApp(createScoredBackend());
+  await searchFor("Bruschetta");
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Show all" }));
+
+  expect(await screen.findByText("None suit you · highest score first")).toBeOnTheScreen();
+});
+
 test("without a report, recipes are listed and allergies still apply", async () => {
   await renderApp(createRecipeBackend({ allergies: ["milk"] }));
 

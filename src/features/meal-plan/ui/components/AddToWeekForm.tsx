@@ -33,13 +33,18 @@ function describeSlot(week: Week, slot: MealSlot): string {
 interface AddToWeekFormProps {
   week: Week;
   rankedRecipe: RankedRecipe;
+  initialServings: number;
 }
 
-export function AddToWeekForm({ week, rankedRecipe }: AddToWeekFormProps): ReactNode {
+export function AddToWeekForm({
+  week,
+  rankedRecipe,
+  initialServings,
+}: AddToWeekFormProps): ReactNode {
   const { recipe, assessment } = rankedRecipe;
   const { saveRecords } = useRecordEditor(mealCollection);
   const [slot, setSlot] = useState(() => suggestSlot(week, recipe));
-  const [servings, setServings] = useState(week.usualServings);
+  const [servings, setServings] = useState(initialServings);
   const [isAdded, setIsAdded] = useState(false);
 
   function addMeal(): void {

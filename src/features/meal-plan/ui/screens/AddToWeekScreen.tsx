@@ -9,16 +9,23 @@ import { ScrollScreen } from "@/shared/ui/Screen";
 import { navigateBack, TitleBar } from "@/shared/ui/TitleBar";
 
 import { useWeek } from "../../application/useWeek";
+import { parseServings } from "../../domain/plannedMeal";
 import { hasAllergyRisk } from "../../domain/week";
 import { AddToWeekForm } from "../components/AddToWeekForm";
 
 export function AddToWeekScreen(): ReactNode {
-  const { recipeId } = useLocalSearchParams<{ recipeId?: string }>();
+  const { recipeId, servings } = useLocalSearchParams<{ recipeId?: string; servings?: string }>();
   const weekQuery = useWeek();
   const week = weekQuery.data;
   const rankedRecipe = week?.catalog.recipesById.get(Number(recipeId));
   if (week && rankedRecipe && !hasAllergyRisk(rankedRecipe.assessment)) {
-    return <AddToWeekForm week={week} rankedRecipe={rankedRecipe} />;
+    return (
+      <AddToWeekForm
+        week={week}
+        rankedRecipe={rankedRecipe}
+        initialServings={parseServings(servings) ?? week.usualServings}
+      />
+    );
   }
 
   const [allergyWarning] = rankedRecipe ? listRecipeWarnings(rankedRecipe.assessment, null) : [];

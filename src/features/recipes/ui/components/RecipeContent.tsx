@@ -45,18 +45,32 @@ export function RecipeContent({ recipe, guide }: RecipeContentProps): ReactNode 
   const { dietType } = guide.restrictions;
   const lines = buildIngredientLines(recipe, guide, choices, count / baseCount);
   const assessment = assessRecipe(lines.map((line) => line.assessment));
+  const servings = recipe.servings === null ? null : count;
+  const isScaled = count !== baseCount;
+
+  function openAddToWeek(): void {
+    // Unless the user chose a number here, the week's usual servings apply.
+    const servingsParams = isScaled && servings ? { servings } : {};
+    router.push({ pathname: "/week/add", params: { recipeId: recipe.id, ...servingsParams } });
+  }
+
   return (
     <RecipeFrame
       recipe={recipe}
       footer={<AddIngredientsButton recipeId={recipe.id} lines={lines} />}
     >
-      <RecipeHeading recipe={recipe} assessment={assessment} hasReport={guide.hasReport} />
+      <RecipeHeading
+        recipe={recipe}
+        servings={servings}
+        assessment={assessment}
+        hasReport={guide.hasReport}
+      />
       <ConnectionBanner />
       <RecipeWarningBanners warnings={listRecipeWarnings(assessment, dietType)} />
       {!guide.hasReport && <NoScoresNotice />}
       <SegmentedControl label="Recipe" segments={SECTIONS} value={section} onChange={setSection} />
       {section === "steps" ? (
-        <StepList steps={recipe.steps} lines={lines} isScaled={count !== baseCount} />
+        <StepList steps={recipe.steps} lines={lines} isScaled={isScaled} />
       ) : (
         <>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -76,7 +90,7 @@ export function RecipeContent({ recipe, guide }: RecipeContentProps): ReactNode 
         label="Add to my week"
         icon="calendar-outline"
         variant="secondary"
-        onPress={() => router.push(`/week/add?recipeId=${recipe.id}`)}
+        onPress={openAddToWeek}
       />
       {recipe.credit && <RecipeCredit credit={recipe.credit} />}
     </RecipeFrame>

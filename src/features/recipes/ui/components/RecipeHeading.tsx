@@ -17,6 +17,8 @@ const MAX_TITLE_LENGTH_BESIDE_RING = 30;
 
 interface RecipeHeadingProps {
   recipe: RecipeDetail;
+  /** The number that the user chose, or null if the recipe states no servings. */
+  servings: number | null;
   assessment: RecipeAssessment;
   hasReport: boolean;
 }
@@ -27,9 +29,14 @@ function formatCoverage({ ingredientAssessments }: RecipeAssessment): string {
   return `Score covers ${scoredCount} of ${formatCount(ingredientAssessments.length, "ingredient")}`;
 }
 
-export function RecipeHeading({ recipe, assessment, hasReport }: RecipeHeadingProps): ReactNode {
+export function RecipeHeading({
+  recipe,
+  servings,
+  assessment,
+  hasReport,
+}: RecipeHeadingProps): ReactNode {
   const { score, hasAllergyConflict, isSuitable } = assessment;
-  const facts = [formatCuisineAndDuration(recipe), recipe.servings && `serves ${recipe.servings}`]
+  const facts = [formatCuisineAndDuration(recipe), servings && `serves ${servings}`]
     .filter(Boolean)
     .join(" · ");
   // A title squeezed beside the ring would push the allergy warning off the first screen.

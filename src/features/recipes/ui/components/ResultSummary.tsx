@@ -17,9 +17,11 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
   const { hasReport } = catalog.guide;
   const listedHiddenCount = filter.isShowingAll ? hiddenRecipes.length : 0;
   const uncheckedCount = listedRecipes.length - listedHiddenCount - suitableCount;
-  const countText = hasReport
-    ? formatCount(suitableCount, "suits you", "suit you")
-    : formatCount(listedRecipes.length, "recipe");
+  const suitableText =
+    suitableCount === 0 ? "None suit you" : formatCount(suitableCount, "suits you", "suit you");
+  const countText = hasReport ? suitableText : formatCount(listedRecipes.length, "recipe");
+  // The first recipe can hold an allergen once the hidden ones are listed.
+  const orderText = listedHiddenCount > 0 ? "highest score first" : "best match first";
   const hiddenText = filter.isShowingAll
     ? `${formatCount(hiddenRecipes.length, "recipe")} shown with a warning`
     : `${formatCount(hiddenRecipes.length, "recipe")} hidden`;
@@ -27,7 +29,7 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
     <View accessible aria-live="polite" className="gap-0.5">
       <Text color="textMuted">
         <Text weight="medium">{isSearching ? "Searching…" : countText}</Text>
-        {hasReport && !isSearching && " · best match first"}
+        {hasReport && !isSearching && ` · ${orderText}`}
       </Text>
       {hiddenRecipes.length > 0 && (
         <Text variant="caption" color="textMuted">

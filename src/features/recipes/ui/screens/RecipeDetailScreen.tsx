@@ -29,6 +29,30 @@ function RecipeSkeleton(): ReactNode {
   );
 }
 
+function RecipeErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  if (hasErrorCode(error, "not_found", "validation_failed")) {
+    return (
+      <EmptyState
+        illustration={plateIllustration}
+        title="We can’t find this recipe"
+        message="The link may be wrong or out of date."
+        action={{ label: "Browse recipes", onPress: () => router.dismissTo("/recipes") }}
+      />
+    );
+  }
+  if (hasErrorCode(error, "network_unreachable")) {
+    return (
+      <EmptyState
+        illustration={plateIllustration}
+        title="This recipe needs a connection"
+        message="Favourites and recipes you have opened before are saved on your phone."
+        action={{ label: "Retry", onPress: onRetry }}
+      />
+    );
+  }
+  return <ErrorState error={error} onRetry={onRetry} />;
+}
+
 export function RecipeDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const recipe = useRecipe(Number(id));
@@ -42,16 +66,7 @@ export function RecipeDetailScreen(): ReactNode {
   if (!error) return <RecipeSkeleton />;
   return (
     <ScrollScreen header={<TitleBar title="Recipe" />}>
-      {hasErrorCode(error, "not_found", "validation_failed") ? (
-        <EmptyState
-          illustration={plateIllustration}
-          title="We can’t find this recipe"
-          message="The link may be wrong or out of date."
-          action={{ label: "Browse recipes", onPress: () => router.dismissTo("/recipes") }}
-        />
-      ) : (
-        <ErrorState error={error} onRetry={refetch} />
-      )}
+      <RecipeErrorState error={error} onRetry={refetch} />
     </ScrollScreen>
   );
 }
