@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { subDays } from "date-fns";
 import { router } from "expo-router";
 import { useEffect } from "react";
 
@@ -12,6 +13,9 @@ import { showToast } from "@/shared/ui/toastStore";
 
 import type { Week } from "../domain/week";
 import { buildWeekSource, listMealsToBuy } from "../domain/weekIngredients";
+
+// A tick on an older item is from the previous week's shopping.
+const KEEP_TICKS_DAYS = 5;
 
 /** Fetches each planned recipe ahead, so that it opens and goes on the list offline too. */
 export function usePrefetchRecipes({ meals }: Week): void {
@@ -35,7 +39,10 @@ export function useAddWeekToList(week: Week): UseMutationResult<void, Error, voi
           servings,
         })),
       );
-      const summary = addIngredients([buildWeekSource(portions)]);
+      const summary = addIngredients(
+        [buildWeekSource(portions)],
+        subDays(new Date(), KEEP_TICKS_DAYS),
+      );
       const skippedCount = week.meals.filter((meal) => !meal.cooked).length - meals.length;
       const skippedNote =
         skippedCount > 0 ? `. ${formatCount(skippedCount, "meal")} with a warning left out.` : "";

@@ -25,8 +25,11 @@ import { shoppingChannel } from "../infrastructure/shoppingChannel";
 export interface ShoppingAdditions {
   addText(text: string): void;
   addFood(food: FoodScore): void;
-  /** Leaves out water. Amounts from different sources add up, and unchanged ones keep their tick. */
-  addIngredients(sources: IngredientSource[]): AdditionSummary;
+  /**
+   * Leaves out water, and amounts from different sources add up. With `keepTicksSince`, an item
+   * created since then keeps its tick if its amounts are unchanged.
+   */
+  addIngredients(sources: IngredientSource[], keepTicksSince?: Date): AdditionSummary;
 }
 
 export function useAddToShoppingList(): ShoppingAdditions {
@@ -42,14 +45,16 @@ export function useAddToShoppingList(): ShoppingAdditions {
     return {
       addText: (text) => addUserItem(describeText(text, guide)),
       addFood: (food) => addUserItem(describeFood(food, guide)),
-      addIngredients(sources) {
+      addIngredients(sources, keepTicksSince) {
         const items = readShoppingList(scope);
         const additions = describeIngredients(sources, guide);
         const updatedAt = new Date().toISOString();
         const sourceNames = sources.map(({ source }) => source);
         const staleEdits = buildStaleItemEdits(items, sourceNames, additions);
         const changes = buildAdditionChanges(items, additions, randomUUID, updatedAt);
-        const neededChanges = omitBoughtItemChanges(items, changes);
+        const neededChanges = keepTicksSince
+          ? omitBoughtItemChanges(items, changes, keepTicksSince)
+          : changes;
         enqueue([...staleEdits.map((edit) => ({ ...edit, updatedAt })), ...neededChanges]);
         return { itemCount: changes.length, tickedCount: changes.length - neededChanges.length };
       },

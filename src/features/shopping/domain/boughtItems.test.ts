@@ -7,15 +7,20 @@ import { omitBoughtItemChanges } from "./boughtItems";
 import { applyChanges } from "./localList";
 import { type QuantitiesBySource, type Quantity, UNMEASURED_QUANTITY } from "./quantities";
 
+const KEEP_TICKS_SINCE = new Date("2027-01-05T10:00:00Z");
 const GRAMS = { amount: 100, unit: "g" };
 const SPOONS = { amount: 2, unit: "tbsp" };
 
 /** Adds `amounts` of sugar from the source "week" to a list on which sugar is ticked. */
-function addToTickedSugar(quantities: QuantitiesBySource, amounts: Quantity[]) {
-  const sugar = buildShoppingItem("Sugar", { checked: true, quantities });
+function addToTickedSugar(
+  quantities: QuantitiesBySource,
+  amounts: Quantity[],
+  createdAt = "2027-01-09T10:00:00Z",
+) {
+  const sugar = buildShoppingItem("Sugar", { checked: true, quantities, createdAt });
   const additions = amounts.map((quantity) => ({ ...sugar, source: "week", quantity }));
   const changes = buildAdditionChanges([sugar], additions, randomUUID, "2027-01-10T10:00:00Z");
-  return applyChanges([sugar], omitBoughtItemChanges([sugar], changes));
+  return applyChanges([sugar], omitBoughtItemChanges([sugar], changes, KEEP_TICKS_SINCE));
 }
 
 test.each<[string, QuantitiesBySource, Quantity[]]>([
@@ -37,4 +42,10 @@ test.each<[string, QuantitiesBySource, Quantity[]]>([
   ["a new source with no amount", { cake: [UNMEASURED_QUANTITY] }, [UNMEASURED_QUANTITY]],
 ])("a ticked item is unticked by %s", (_, quantities, amounts) => {
   expect(addToTickedSugar(quantities, amounts)).toMatchObject([{ checked: false }]);
+});
+
+test("a ticked item from an earlier week is unticked by the same amount", () => {
+  const items = addToTickedSugar({ week: [GRAMS] }, [GRAMS], "2027-01-03T10:00:00Z");
+
+  expect(items).toMatchObject([{ checked: false }]);
 });
