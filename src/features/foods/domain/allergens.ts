@@ -1,4 +1,5 @@
 import { ALLERGEN_PHRASES } from "./allergenNames";
+import { mergeDistinct } from "./arrays";
 import type { Mention, ParsedText } from "./ingredientParser";
 import { overlapsAny } from "./phraseIndex";
 import type { Allergen } from "./types";
@@ -9,21 +10,20 @@ function listMentionAllergens({ ingredient, claims }: Mention): Allergen[] {
   return ingredient.allergens.filter((allergen) => !absentAllergens.includes(allergen));
 }
 
-/** The allergens of the entries that a text names, and those that its other words name. */
+/** The distinct allergens of the entries that a text names, and those that its other words name. */
 export function listAllergens({
   words,
   mentions,
   ignoredSpans,
   isUnrecognized,
-}: ParsedText): Allergen[] {
-  const allergens: Allergen[] = [];
-  for (const mention of mentions) {
-    for (const allergen of listMentionAllergens(mention)) allergens.push(allergen);
-  }
+}: ParsedText): readonly Allergen[] {
+  let allergens: readonly Allergen[] = [];
+  for (const mention of mentions)
+    allergens = mergeDistinct(allergens, listMentionAllergens(mention));
   if (!isUnrecognized) return allergens;
   for (const match of ALLERGEN_PHRASES.findAll(words)) {
     if (overlapsAny(match, mentions) || overlapsAny(match, ignoredSpans)) continue;
-    allergens.push(...match.value);
+    allergens = mergeDistinct(allergens, match.value);
   }
   return allergens;
 }

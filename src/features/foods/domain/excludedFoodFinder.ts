@@ -1,6 +1,11 @@
 import { ALLERGEN_PHRASES } from "./allergenNames";
 import { splitFoodNames } from "./excludedFoods";
-import { findIgnoredSpan, type ParsedText, parseIngredientText } from "./ingredientParser";
+import {
+  findIgnoredSpan,
+  findSoleEntry,
+  type ParsedText,
+  parseIngredientText,
+} from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
 import { PhraseIndex } from "./phraseIndex";
 import type { Allergen, Ingredient } from "./types";
@@ -27,12 +32,18 @@ const FAMILIES_BY_KEY = new Map(
 
 /** False if only the exact words of `name` can be searched for. */
 export function isKnownExcludedFood(name: string, reference: IngredientReference): boolean {
-  const { words, mentions, isUnrecognized } = parseIngredientText(name, reference);
+  const text = parseIngredientText(name, reference);
   return (
-    (mentions.length === 1 && !isUnrecognized) ||
+    findSoleEntry(text) !== undefined ||
     FAMILIES_BY_KEY.has(toPhraseKey(name)) ||
-    ALLERGEN_PHRASES.get(words) !== undefined
+    ALLERGEN_PHRASES.get(text.words) !== undefined
   );
+}
+
+export function hasUnknownExcludedFood(names: string[], reference: IngredientReference): boolean {
+  return names
+    .flatMap((name) => splitFoodNames(name, reference))
+    .some((name) => !isKnownExcludedFood(name, reference));
 }
 
 interface ExcludedFood {
@@ -67,12 +78,12 @@ function buildExcludedFood(name: string, reference: IngredientReference): Exclud
 export function createExcludedFoodFinder(
   names: string[],
   reference: IngredientReference,
-): (text: ParsedText, allergens: Allergen[]) => string[] {
+): (text: ParsedText, allergens: readonly Allergen[]) => string[] {
   const excludedFoods = names
     .flatMap((name) => splitFoodNames(name, reference))
     .map((name) => buildExcludedFood(name, reference));
 
-  function isInText(food: ExcludedFood, text: ParsedText, allergens: Allergen[]): boolean {
+  function isInText(food: ExcludedFood, text: ParsedText, allergens: readonly Allergen[]): boolean {
     for (const { ingredient } of text.mentions) {
       if (reference.hasComponent(ingredient, food.isIngredient)) return true;
     }

@@ -1,5 +1,5 @@
 import { listAllergens } from "./allergens";
-import { addDistinct } from "./arrays";
+import { appendDistinct, mergeDistinct } from "./arrays";
 import { createExcludedFoodFinder } from "./excludedFoodFinder";
 import type { Mention, ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
@@ -23,7 +23,7 @@ function suitsDiet({ ingredient, claims }: Mention, dietType: DietType): boolean
   );
 }
 
-function findWorstFood(foods: FoodScore[]): FoodScore | null {
+function findWorstFood(foods: readonly FoodScore[]): FoodScore | null {
   let worstFood: FoodScore | null = null;
   for (const food of foods) {
     if (!worstFood || food.score < worstFood.score) worstFood = food;
@@ -38,37 +38,43 @@ function findWorstFood(foods: FoodScore[]): FoodScore | null {
 export function createFoodAssessor(
   restrictions: DietaryRestrictions,
   reference: IngredientReference,
-): (text: ParsedText, otherNames: ParsedText[], foods: FoodScore[]) => FoodAssessment {
+): (text: ParsedText, otherNames: ParsedText[], foods: readonly FoodScore[]) => FoodAssessment {
   const { allergies, excludedFoods, dietType } = restrictions;
   const hasRestrictedDiet = dietType !== null && dietType !== "omnivore";
+  const needsCheck = hasAllergies(restrictions) || hasRestrictedDiet;
   const findExcludedFoods = createExcludedFoodFinder(excludedFoods, reference);
 
   return (text, otherNames, foods) => {
-    const ingredients: Ingredient[] = [];
-    const plantSpecies: string[] = [];
-    const allergens: Allergen[] = [];
-    const allergyConflicts: string[] = [];
+    let ingredients: readonly Ingredient[] = [];
+    let plantSpecies: readonly string[] = [];
+    let allergens: readonly Allergen[] = [];
+    let allergyConflicts: readonly string[] = [];
     let isOutsideDiet = false;
 
-    for (const name of [text, ...otherNames]) {
+    for (const name of otherNames.length > 0 ? [text, ...otherNames] : [text]) {
       for (const mention of name.mentions) {
         if (dietType && !suitsDiet(mention, dietType)) isOutsideDiet = true;
         if (mention.claims.length > 0) continue;
-        addDistinct(ingredients, mention.ingredient);
-        if (mention.ingredient.plantSpecies)
-          addDistinct(plantSpecies, mention.ingredient.plantSpecies);
+        const { ingredient } = mention;
+        ingredients = appendDistinct(ingredients, ingredient);
+        if (ingredient.plantSpecies)
+          plantSpecies = appendDistinct(plantSpecies, ingredient.plantSpecies);
       }
-      for (const allergen of listAllergens(name)) {
-        addDistinct(allergens, allergen);
-        if (allergies.includes(allergen))
-          addDistinct(allergyConflicts, ALLERGEN_LABELS[allergen].toLowerCase());
+      allergens = mergeDistinct(allergens, listAllergens(name));
+      for (const allergen of allergens) {
+        if (!allergies.includes(allergen)) continue;
+        allergyConflicts = appendDistinct(
+          allergyConflicts,
+          ALLERGEN_LABELS[allergen].toLowerCase(),
+        );
       }
-      for (const food of findExcludedFoods(name, allergens))
-        addDistinct(allergyConflicts, food.toLowerCase());
+      for (const food of findExcludedFoods(name, allergens)) {
+        allergyConflicts = appendDistinct(allergyConflicts, food.toLowerCase());
+      }
     }
 
     const worstFood = findWorstFood(foods);
-    const isUnchecked = text.isUnrecognized && (hasAllergies(restrictions) || hasRestrictedDiet);
+    const isUnchecked = text.isUnrecognized && needsCheck;
     return {
       ingredients,
       foods,

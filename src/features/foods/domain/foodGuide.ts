@@ -1,7 +1,14 @@
+import { hasUnknownExcludedFood } from "./excludedFoodFinder";
 import { createFoodAssessor, hasAllergies } from "./foodAssessor";
-import { type ParsedText, parseIngredientText } from "./ingredientParser";
+import {
+  buildEntryText,
+  findSoleEntry,
+  type ParsedText,
+  parseIngredientText,
+} from "./ingredientParser";
 import { getIngredientReference } from "./ingredientReference";
 import { LabFoods } from "./labFoods";
+import { memoize } from "./memoize";
 import type { DietaryRestrictions, FoodAssessment, FoodScore, Ingredient } from "./types";
 
 type FoodLookups = Pick<FoodGuide, "assessText" | "assessFood" | "findIngredient" | "findFood">;
@@ -25,18 +32,6 @@ export interface FoodGuide {
   findFood(name: string): FoodScore | undefined;
 }
 
-function memoize<Key>(assess: (key: Key) => FoodAssessment): (key: Key) => FoodAssessment {
-  const assessments = new Map<Key, FoodAssessment>();
-  return (key) => {
-    let assessment = assessments.get(key);
-    if (!assessment) {
-      assessment = assess(key);
-      assessments.set(key, assessment);
-    }
-    return assessment;
-  };
-}
-
 function createFoodLookups(
   foodScores: FoodScore[],
   ingredients: Ingredient[],
@@ -53,9 +48,23 @@ function createFoodLookups(
       .map((alias) => parseIngredientText(alias, reference));
   }
 
+  // Texts that name the same entry and nothing else share an assessment, unless an excluded food
+  // has to be searched for in their words.
+  const canShareAssessments = !hasUnknownExcludedFood(restrictions.excludedFoods, reference);
+  const assessEntry = memoize((ingredient: Ingredient) => {
+    const entryText = buildEntryText(ingredient, []);
+    return assess(entryText, [], labFoods.matchFoods(entryText, []));
+  });
+
   function assessText(text: string): FoodAssessment {
+    const exactEntry = reference.findExactIngredient(text);
+    if (canShareAssessments && exactEntry) return assessEntry(exactEntry);
+
     const parsedText = parseIngredientText(text, reference);
     const labPhrases = labFoods.findLabPhrases(parsedText);
+    const soleEntry = labPhrases.length === 0 ? findSoleEntry(parsedText) : undefined;
+    if (canShareAssessments && soleEntry) return assessEntry(soleEntry);
+
     const otherNames: ParsedText[] = [];
     for (const phrase of labPhrases) {
       for (const food of phrase.value) {

@@ -7,7 +7,7 @@ import type { FoodScore, Ingredient } from "./types";
 export function createFoodMatcher(
   foodScores: FoodScore[],
   ingredients: Ingredient[],
-): (ingredientName: string) => FoodScore[] {
+): (ingredientName: string) => readonly FoodScore[] {
   const reference = getIngredientReference(ingredients);
   const labFoods = new LabFoods(foodScores, reference);
   return (ingredientName) => labFoods.matchFoods(parseIngredientText(ingredientName, reference));

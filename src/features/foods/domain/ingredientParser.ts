@@ -1,11 +1,11 @@
 import { CLAIM_PHRASES, contradictsClaims, type DietaryClaim } from "./dietaryClaims";
 import { mergeGenericNouns } from "./genericNouns";
 import type { IngredientReference } from "./ingredientReference";
-import { overlapsAny, type PhraseMatch, selectLongestSpans, type Span } from "./phraseIndex";
+import { overlapsAny, type PhraseMatch, type Span } from "./phraseIndex";
 import { isPreparationWord } from "./preparationWords";
 import { expandSharedHeads } from "./sharedHeads";
 import type { Ingredient } from "./types";
-import { SEPARATOR, splitWords } from "./words";
+import { getWord, SEPARATOR, splitWords } from "./words";
 
 /** One reference entry that a text names. */
 export interface Mention extends Span {
@@ -30,7 +30,7 @@ const CONJUNCTIONS = new Set([SEPARATOR, ...splitWords("and or with plus")]);
 
 /** False for "eggs free range" and "fish free of bones". */
 function isAbsenceWord(words: string[], index: number): boolean {
-  return words[index] === "free" && !FREE_CONTINUATIONS.has(words[index + 1] ?? "");
+  return words[index] === "free" && !FREE_CONTINUATIONS.has(getWord(words, index + 1));
 }
 
 function hasConjunction(words: string[], start: number, end: number): boolean {
@@ -43,22 +43,22 @@ function isGarlicUnit(words: string[], { start, end }: Span): boolean {
   if (garlicIndex < 0) return false;
   if (garlicIndex >= end) return !hasConjunction(words, end, garlicIndex);
   // "garlic and cloves" and "garlic, ground cloves" name the spice.
-  return garlicIndex < start && end - start === 1 && !CONJUNCTIONS.has(words[start - 1] ?? "");
+  return garlicIndex < start && end - start === 1 && !CONJUNCTIONS.has(getWord(words, start - 1));
 }
 
 /** The span in which `match` names no ingredient: "sugar-free", "no-salt", "walnut-sized". */
 export function findIgnoredSpan(words: string[], match: Span): Span | undefined {
-  if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(words[match.end] ?? "")) {
+  if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(getWord(words, match.end))) {
     return { start: match.start, end: match.end + 1 };
   }
-  return words[match.start - 1] === "no" || isGarlicUnit(words, match) ? match : undefined;
+  return getWord(words, match.start - 1) === "no" || isGarlicUnit(words, match) ? match : undefined;
 }
 
 /** The claims that are not part of a known phrase, as that in "gluten-free pasta" is. */
 function findClaims(words: string[], matches: Span[]): PhraseMatch<DietaryClaim>[] {
-  const claims = CLAIM_PHRASES.findAll(words);
+  const claims = CLAIM_PHRASES.findLongest(words);
   if (claims.length === 0) return claims;
-  return selectLongestSpans(claims).filter(
+  return claims.filter(
     (claim) =>
       (words[claim.end - 1] !== "free" || isAbsenceWord(words, claim.end - 1)) &&
       !matches.some(({ start, end }) => start <= claim.start && claim.end <= end),
@@ -93,17 +93,21 @@ function hasUnknownWord(words: string[], mentions: Span[], ignoredSpans: Span[])
 
 /** True for "onion rings" and "oat milk or regular", whose preparation words imply another food. */
 function impliesAnotherFood(words: string[], mentions: Span[]): boolean {
-  const trailingWords = words.slice(mentions[mentions.length - 1]?.end);
-  return (
-    mentions.some(({ end }) => DISH_SHAPES.has(words[end] ?? "")) ||
-    trailingWords.some((word) => STANDARD_KINDS.has(word))
-  );
+  let lastEnd = 0;
+  for (const { end } of mentions) {
+    if (DISH_SHAPES.has(getWord(words, end))) return true;
+    lastEnd = end;
+  }
+  for (let index = lastEnd; index < words.length; index++) {
+    if (STANDARD_KINDS.has(words[index]!)) return true;
+  }
+  return false;
 }
 
 function parseFreeText(words: string[], reference: IngredientReference): ParsedText {
-  const matches = selectLongestSpans(reference.phrases.findAll(words));
+  const matches = reference.phrases.findLongest(words);
   const claims = findClaims(words, matches);
-  const ignoredSpans: Span[] = [...claims];
+  const ignoredSpans: Span[] = claims.length > 0 ? [...claims] : [];
   for (const match of matches) {
     const span = findIgnoredSpan(words, match);
     if (span) ignoredSpans.push(span);
@@ -117,17 +121,26 @@ function parseFreeText(words: string[], reference: IngredientReference): ParsedT
   // Preparation words alone can name a food too: "2 whites", "jumbo shells".
   const isUnrecognized =
     mentions.length === 0 ||
-    mentions.some((mention) => mention.claims.length > 0) ||
+    (claims.length > 0 && mentions.some((mention) => mention.claims.length > 0)) ||
     hasUnknownWord(words, mentions, ignoredSpans) ||
     impliesAnotherFood(words, mentions);
   return { words, mentions, ignoredSpans, isUnrecognized };
 }
 
+/** The text whose `words` are nothing but a name of `ingredient`. */
+export function buildEntryText(ingredient: Ingredient, words: string[]): ParsedText {
+  const mentions = [{ ingredient, start: 0, end: words.length, claims: [] }];
+  return { words, mentions, ignoredSpans: [], isUnrecognized: false };
+}
+
 /** Finds the reference entries that an ingredient name or a line of free text names. */
 export function parseIngredientText(text: string, reference: IngredientReference): ParsedText {
   const words = splitWords(text);
-  const ingredient = reference.phrases.get(words);
-  if (!ingredient) return parseFreeText(words, reference);
-  const mentions = [{ ingredient, start: 0, end: words.length, claims: [] }];
-  return { words, mentions, ignoredSpans: [], isUnrecognized: false };
+  const ingredient = reference.findExactIngredient(text) ?? reference.phrases.get(words);
+  return ingredient ? buildEntryText(ingredient, words) : parseFreeText(words, reference);
+}
+
+/** The entry of a text that is recognized and names no other. */
+export function findSoleEntry({ mentions, isUnrecognized }: ParsedText): Ingredient | undefined {
+  return mentions.length === 1 && !isUnrecognized ? mentions[0]!.ingredient : undefined;
 }

@@ -1,36 +1,52 @@
+import { memoize } from "./memoize";
 import { PhraseIndex } from "./phraseIndex";
 import type { Ingredient } from "./types";
 import { splitWords } from "./words";
 
+function indexPhrases(ingredientsByName: Map<string, Ingredient>): PhraseIndex<Ingredient> {
+  const phrases = new PhraseIndex<Ingredient>();
+  ingredientsByName.forEach((ingredient, name) => phrases.set(splitWords(name), ingredient));
+  return phrases;
+}
+
 /** The ingredient reference, indexed by name and alias. */
 export class IngredientReference {
-  readonly phrases = new PhraseIndex<Ingredient>();
-  private readonly ingredientsByName = new Map<string, Ingredient>();
+  private readonly ingredientsByLowerCaseName = new Map<string, Ingredient>();
+  private phraseIndex: PhraseIndex<Ingredient> | undefined;
 
   constructor(ingredients: Ingredient[]) {
     for (const ingredient of ingredients) {
-      this.ingredientsByName.set(ingredient.name, ingredient);
-      this.phrases.set(splitWords(ingredient.name), ingredient);
-      for (const alias of ingredient.aliases) this.phrases.set(splitWords(alias), ingredient);
+      this.ingredientsByLowerCaseName.set(ingredient.name.toLowerCase(), ingredient);
+      for (const alias of ingredient.aliases) {
+        this.ingredientsByLowerCaseName.set(alias.toLowerCase(), ingredient);
+      }
     }
   }
 
-  /** The entry whose name or alias is the whole of `name`. */
-  findIngredient(name: string): Ingredient | undefined {
-    return this.ingredientsByName.get(name) ?? this.phrases.get(splitWords(name));
+  /** Built at the first use, because a text that is exactly a name or an alias does not need it. */
+  get phrases(): PhraseIndex<Ingredient> {
+    return (this.phraseIndex ??= indexPhrases(this.ingredientsByLowerCaseName));
   }
 
-  listBaseFoods(ingredient: Ingredient): Ingredient[] {
-    return ingredient.baseFoods
-      .map((name) => this.ingredientsByName.get(name))
-      .filter((base) => base !== undefined);
+  /** The entry that has `name` as its name or an alias, ignoring only case. */
+  findExactIngredient(name: string): Ingredient | undefined {
+    return this.ingredientsByLowerCaseName.get(name.toLowerCase());
   }
+
+  /** The entry whose name or alias is the whole of `name`, in any spelling. */
+  findIngredient(name: string): Ingredient | undefined {
+    return this.findExactIngredient(name) ?? this.phrases.get(splitWords(name));
+  }
+
+  readonly listBaseFoods = memoize(({ baseFoods }: Ingredient): readonly Ingredient[] =>
+    baseFoods.map((name) => this.findExactIngredient(name)).filter((base) => base !== undefined),
+  );
 
   /** Tests the entry itself and its base foods at every depth: spaghetti, pasta, wheat. */
   hasComponent(ingredient: Ingredient, isMatch: (component: Ingredient) => boolean): boolean {
     if (isMatch(ingredient)) return true;
     for (const name of ingredient.baseFoods) {
-      const base = this.ingredientsByName.get(name);
+      const base = this.findExactIngredient(name);
       if (base && this.hasComponent(base, isMatch)) return true;
     }
     return false;

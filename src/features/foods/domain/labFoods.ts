@@ -1,17 +1,12 @@
-import { addDistinct } from "./arrays";
+import { appendDistinct, mergeDistinct } from "./arrays";
 import { contradictsClaims, type DietaryClaim } from "./dietaryClaims";
 import { findIgnoredSpan, type ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
-import {
-  getLength,
-  isOverlapping,
-  PhraseIndex,
-  type PhraseMatch,
-  selectLongestSpans,
-  type Span,
-} from "./phraseIndex";
+import { getLength, isOverlapping, PhraseIndex, type PhraseMatch, type Span } from "./phraseIndex";
 import type { FoodScore, Ingredient } from "./types";
 import { SEPARATOR, splitWords } from "./words";
+
+type FoodsByIngredient = Map<Ingredient, readonly FoodScore[]>;
 
 /** "Beans, green" and "Pepper (black)" are also "green beans" and "black pepper". */
 function listWordOrders(name: string): string[][] {
@@ -33,12 +28,20 @@ function isInsideAny(inner: Span, others: Span[]): boolean {
   return others.length > 0 && others.some((outer) => isInside(inner, outer));
 }
 
+function linkFood(
+  foodsByIngredient: FoodsByIngredient,
+  ingredient: Ingredient,
+  food: FoodScore,
+): void {
+  foodsByIngredient.set(ingredient, appendDistinct(foodsByIngredient.get(ingredient) ?? [], food));
+}
+
 /** The foods of one report, linked to the reference entries that they name. */
 export class LabFoods {
-  private readonly foodsByNamedIngredient = new Map<Ingredient, FoodScore[]>();
-  private readonly foodsByAliasedIngredient = new Map<Ingredient, FoodScore[]>();
+  private readonly foodsByNamedIngredient: FoodsByIngredient = new Map();
+  private readonly foodsByAliasedIngredient: FoodsByIngredient = new Map();
   /** The names and aliases that the reference lacks. */
-  private readonly labPhrases = new PhraseIndex<FoodScore[]>();
+  private readonly labPhrases = new PhraseIndex<readonly FoodScore[]>();
 
   constructor(
     foodScores: FoodScore[],
@@ -50,65 +53,65 @@ export class LabFoods {
     }
   }
 
-  private addName(
-    food: FoodScore,
-    name: string,
-    foodsByIngredient: Map<Ingredient, FoodScore[]>,
-  ): void {
+  private addName(food: FoodScore, name: string, foodsByIngredient: FoodsByIngredient): void {
+    const exactIngredient = this.reference.findExactIngredient(name);
+    if (exactIngredient) return linkFood(foodsByIngredient, exactIngredient, food);
     for (const words of listWordOrders(name)) {
       const ingredient = this.reference.phrases.get(words);
-      if (ingredient) {
-        foodsByIngredient.set(ingredient, [...(foodsByIngredient.get(ingredient) ?? []), food]);
-      } else {
-        this.labPhrases.set(words, [...(this.labPhrases.get(words) ?? []), food]);
-      }
+      if (ingredient) linkFood(foodsByIngredient, ingredient, food);
+      else this.labPhrases.set(words, appendDistinct(this.labPhrases.get(words) ?? [], food));
     }
   }
 
   /** The lab food that `name` itself is, as opposed to one that it is made from. */
   findFood(name: string): FoodScore | undefined {
-    const words = splitWords(name);
-    const ingredient = this.reference.phrases.get(words);
+    const ingredient = this.reference.findIngredient(name);
     return (
-      ingredient ? this.foodsByNamedIngredient.get(ingredient) : this.labPhrases.get(words)
+      ingredient
+        ? this.foodsByNamedIngredient.get(ingredient)
+        : this.labPhrases.get(splitWords(name))
     )?.[0];
   }
 
   /** The lab's own phrases in a text, unless a reference phrase is as long or crosses one. */
-  findLabPhrases({ words, mentions, ignoredSpans }: ParsedText): PhraseMatch<FoodScore[]>[] {
-    const matches = this.labPhrases.findAll(words);
-    if (matches.length === 0) return matches;
-    const spans = [...mentions, ...ignoredSpans];
-    return selectLongestSpans(
-      matches.filter(
-        (match) =>
-          !findIgnoredSpan(words, match) &&
-          spans.every((span) => !isOverlapping(span, match) || isInside(span, match)),
-      ),
+  findLabPhrases({
+    words,
+    mentions,
+    ignoredSpans,
+  }: ParsedText): PhraseMatch<readonly FoodScore[]>[] {
+    return this.labPhrases.findLongest(
+      words,
+      (match) =>
+        !findIgnoredSpan(words, match) &&
+        [...mentions, ...ignoredSpans].every(
+          (span) => !isOverlapping(span, match) || isInside(span, match),
+        ),
     );
   }
 
   /** The distinct lab foods that a text names or is made from. */
-  matchFoods(parsedText: ParsedText, labPhrases = this.findLabPhrases(parsedText)): FoodScore[] {
-    const foods: FoodScore[] = [];
+  matchFoods(
+    parsedText: ParsedText,
+    labPhrases = this.findLabPhrases(parsedText),
+  ): readonly FoodScore[] {
+    let foods: readonly FoodScore[] = [];
     for (const mention of parsedText.mentions) {
       if (isInsideAny(mention, labPhrases)) continue;
-      for (const food of this.resolveFoods(mention.ingredient, mention.claims))
-        addDistinct(foods, food);
+      foods = mergeDistinct(foods, this.resolveFoods(mention.ingredient, mention.claims));
     }
-    for (const phrase of labPhrases) {
-      for (const food of phrase.value) addDistinct(foods, food);
-    }
+    for (const phrase of labPhrases) foods = mergeDistinct(foods, phrase.value);
     return foods;
   }
 
   /** A lab name outranks a lab alias, and both outrank base foods. "Vegan pesto" skips Parmesan. */
-  private resolveFoods(ingredient: Ingredient, claims: DietaryClaim[]): FoodScore[] {
-    const foods =
+  private resolveFoods(ingredient: Ingredient, claims: DietaryClaim[]): readonly FoodScore[] {
+    const ownFoods =
       this.foodsByNamedIngredient.get(ingredient) ?? this.foodsByAliasedIngredient.get(ingredient);
-    if (foods && !contradictsClaims(ingredient, claims)) return foods;
-    return this.reference
-      .listBaseFoods(ingredient)
-      .flatMap((base) => this.resolveFoods(base, claims));
+    if (ownFoods && !contradictsClaims(ingredient, claims)) return ownFoods;
+    let foods: readonly FoodScore[] = [];
+    for (const base of this.reference.listBaseFoods(ingredient)) {
+      foods = mergeDistinct(foods, this.resolveFoods(base, claims));
+    }
+    return foods;
   }
 }

@@ -70,7 +70,7 @@ export function getScoreGroup(score: number): FoodGroup {
 }
 
 /** "Contains milk and kiwi". */
-export function formatAllergyConflicts(allergyConflicts: string[]): string {
+export function formatAllergyConflicts(allergyConflicts: readonly string[]): string {
   return `Contains ${formatList(allergyConflicts)}`;
 }
 

@@ -47,14 +47,55 @@ export class PhraseIndex<Value> {
   /** Every occurrence of every phrase, overlapping ones included. */
   findAll(words: string[]): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
+    const firstNodes = this.root.children;
+    if (!firstNodes) return matches;
     for (let start = 0; start < words.length; start++) {
-      let node = this.root.children?.get(words[start]!);
+      let node = firstNodes.get(words[start]!);
       for (let end = start + 1; node; end++) {
         if (node.value !== undefined) matches.push({ value: node.value, start, end });
-        node = node.children?.get(toFollowingWord(words[end] ?? ""));
+        node = end < words.length ? node.children?.get(toFollowingWord(words[end]!)) : undefined;
       }
     }
     return matches;
+  }
+
+  /**
+   * The phrases that do not overlap, chosen longest first, in the order of the text. Of two equally
+   * long ones the later wins, because "brown rice vinegar" is a rice vinegar.
+   */
+  findLongest(words: string[], isEligible?: (span: Span) => boolean): PhraseMatch<Value>[] {
+    return this.findLongestBetween(words, 0, words.length, isEligible);
+  }
+
+  private findLongestBetween(
+    words: string[],
+    rangeStart: number,
+    rangeEnd: number,
+    isEligible: ((span: Span) => boolean) | undefined,
+  ): PhraseMatch<Value>[] {
+    const firstNodes = this.root.children;
+    if (!firstNodes || rangeStart === rangeEnd) return [];
+    let longest: PhraseMatch<Value> | undefined;
+    let minLength = 1;
+    for (let start = rangeStart; start + minLength <= rangeEnd; start++) {
+      let node = firstNodes.get(words[start]!);
+      for (let end = start + 1; node; end++) {
+        const { value } = node;
+        if (
+          value !== undefined &&
+          end - start >= minLength &&
+          (isEligible?.({ start, end }) ?? true)
+        ) {
+          longest = { value, start, end };
+          minLength = end - start;
+        }
+        node = end < rangeEnd ? node.children?.get(toFollowingWord(words[end]!)) : undefined;
+      }
+    }
+    if (!longest) return [];
+    const before = this.findLongestBetween(words, rangeStart, longest.start, isEligible);
+    const after = this.findLongestBetween(words, longest.end, rangeEnd, isEligible);
+    return before.length + after.length === 0 ? [longest] : [...before, longest, ...after];
   }
 }
 
@@ -71,20 +112,4 @@ export function overlapsAny(span: Span, others: Span[]): boolean {
     if (isOverlapping(span, other)) return true;
   }
   return false;
-}
-
-/**
- * Selects spans that do not overlap, longest first, and returns them in the order of the text.
- * Of two equally long ones the later wins, because "brown rice vinegar" is a rice vinegar.
- */
-export function selectLongestSpans<Match extends Span>(matches: Match[]): Match[] {
-  if (matches.length < 2) return matches;
-  const candidates = [...matches].sort(
-    (first, second) => getLength(second) - getLength(first) || second.start - first.start,
-  );
-  const selected: Match[] = [];
-  for (const candidate of candidates) {
-    if (!overlapsAny(candidate, selected)) selected.push(candidate);
-  }
-  return selected.sort((first, second) => first.start - second.start);
 }

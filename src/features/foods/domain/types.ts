@@ -18,15 +18,15 @@ export type DietaryRestrictions = Pick<
 /** What one ingredient name, line of free text or lab food means for one user. */
 export interface FoodAssessment {
   /** The reference entries that the text names, in the order of the text. */
-  ingredients: Ingredient[];
+  ingredients: readonly Ingredient[];
   /** The distinct lab foods that the text names or is made from. */
-  foods: FoodScore[];
+  foods: readonly FoodScore[];
   /** The lowest-scoring of `foods`. Its group sets the flag. */
   worstFood: FoodScore | null;
   /** Every allergen, whether or not the user has that allergy. */
-  allergens: Allergen[];
+  allergens: readonly Allergen[];
   /** The user's allergens and excluded foods that it holds, in lower case: ["tree nuts", "kiwi"]. */
-  allergyConflicts: string[];
+  allergyConflicts: readonly string[];
   isOutsideDiet: boolean;
   /** The text names no entry, or has a word that is neither in one nor a preparation word. */
   isUnrecognized: boolean;
@@ -34,5 +34,5 @@ export interface FoodAssessment {
   isUnchecked: boolean;
   /** It is no avoid food, has no allergy conflict, is within the diet and is not unchecked. */
   isSuitable: boolean;
-  plantSpecies: string[];
+  plantSpecies: readonly string[];
 }

@@ -1,7 +1,9 @@
+import { memoize } from "./memoize";
+
 /** Stands for punctuation that ends a phrase, so that "almonds, milk" is not almond milk. */
 export const SEPARATOR = ",";
 
-const PLAIN_WORD = /^[a-z]+$/i;
+const NON_LETTER = /[^a-z]/;
 // Combining accents, soft hyphens, zero-width spaces and apostrophes do not end a word.
 const IGNORED_CHARACTERS = /[\u0300-\u036f\u00ad\u200b'’`]/g;
 const UNDECOMPOSED_LETTERS: Record<string, string> = {
@@ -49,27 +51,25 @@ function computeStem(token: string): string {
   return singular.length > 2 && singular.endsWith("y") ? `${singular.slice(0, -1)}i` : singular;
 }
 
-/** `chunk` holds no space. */
-function splitChunk(chunk: string): string[] {
-  if (PLAIN_WORD.test(chunk)) return [computeStem(chunk.toLowerCase())];
+/** `chunk` holds no space. Regular expressions are slow on Hermes, and most chunks recur. */
+const splitChunk: (chunk: string) => string[] = memoize((chunk) => {
+  if (chunk === "") return [];
+  if (SEPARATORS.has(chunk[0]!)) return [SEPARATOR, ...splitChunk(chunk.slice(1))];
+  if (SEPARATORS.has(chunk[chunk.length - 1]!))
+    return [...splitChunk(chunk.slice(0, -1)), SEPARATOR];
+  const lowerCaseChunk = chunk.toLowerCase();
+  if (!NON_LETTER.test(lowerCaseChunk)) return [computeStem(lowerCaseChunk)];
   return (foldText(chunk).match(TOKEN) ?? []).map(computeStem);
-}
-
-// Regular expressions are slow on Hermes, and most chunks occur in many names.
-const wordsByChunk = new Map<string, string[]>();
+});
 
 /** Splits text into stems and separators. Case, accents, plurals and other punctuation are lost. */
 export function splitWords(text: string): string[] {
-  const words: string[] = [];
-  for (const chunk of text.split(" ")) {
-    let chunkWords = wordsByChunk.get(chunk);
-    if (!chunkWords) {
-      chunkWords = splitChunk(chunk);
-      wordsByChunk.set(chunk, chunkWords);
-    }
-    for (const word of chunkWords) words.push(word);
-  }
-  return words;
+  return text.includes(" ") ? text.split(" ").flatMap(splitChunk) : splitChunk(text);
+}
+
+/** "" if `index` is out of range. A negative index is a slow property lookup on Hermes. */
+export function getWord(words: string[], index: number): string {
+  return index >= 0 && index < words.length ? words[index]! : "";
 }
 
 /** After another word, "peppers" is an ordinary plural: "red peppers" is "red pepper". */
