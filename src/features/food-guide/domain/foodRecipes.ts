@@ -1,5 +1,5 @@
 import type { FoodScore } from "@/features/foods/domain/types";
-import type { RankedRecipe } from "@/features/recipes/domain/rankedCatalog";
+import type { RankedCatalog, RankedRecipe } from "@/features/recipes/domain/rankedCatalog";
 
 // Recipes list their main ingredients first.
 const MAIN_INGREDIENT_COUNT = 3;
@@ -10,12 +10,19 @@ export interface FoodRecipes {
   unsuitableCount: number;
 }
 
-export function findFoodRecipes(food: FoodScore, rankedRecipes: RankedRecipe[]): FoodRecipes {
-  const isMainIngredient = ({ assessment }: RankedRecipe): boolean =>
-    assessment.ingredientAssessments
-      .slice(0, MAIN_INGREDIENT_COUNT)
-      .some(({ foods }) => foods.includes(food));
-  const recipes = rankedRecipes.filter(({ assessment }) => assessment.foods.includes(food));
+export function findFoodRecipes(food: FoodScore, catalog: RankedCatalog): FoodRecipes {
+  const hasFoodByNameIndex = catalog.nameAssessments.map(({ foods }) => foods.includes(food));
+
+  function hasFood(ingredientIndexes: number[]): boolean {
+    for (const nameIndex of ingredientIndexes) {
+      if (hasFoodByNameIndex[nameIndex]) return true;
+    }
+    return false;
+  }
+
+  const isMainIngredient = ({ recipe }: RankedRecipe): boolean =>
+    hasFood(recipe.ingredientIndexes.slice(0, MAIN_INGREDIENT_COUNT));
+  const recipes = catalog.recipes.filter(({ recipe }) => hasFood(recipe.ingredientIndexes));
   const suitableRecipes = recipes.filter(({ assessment }) => assessment.isSuitable);
   return {
     suitableRecipes: [

@@ -2,7 +2,10 @@ import type { Plant } from "@/features/journal/domain/plantEntry";
 import { selectPlants } from "@/features/journal/domain/plantSuggestions";
 import type { RankedCatalog, RankedRecipe } from "@/features/recipes/domain/rankedCatalog";
 import type { RecipeSummary } from "@/features/recipes/domain/recipe";
-import type { RecipeAssessment } from "@/features/recipes/domain/recipeAssessment";
+import {
+  listIngredientAssessments,
+  type RecipeAssessment,
+} from "@/features/recipes/domain/recipeAssessment";
 import { listDates } from "@/shared/format/dates";
 
 import {
@@ -40,7 +43,7 @@ export function getMealTitle(catalog: RankedCatalog, meal: PlannedMeal): string 
 export function hasAllergyRisk(assessment: RecipeAssessment): boolean {
   return (
     assessment.hasAllergyConflict ||
-    assessment.ingredientAssessments.some((ingredient) => ingredient.isUnchecked)
+    listIngredientAssessments(assessment).some((ingredient) => ingredient.isUnchecked)
   );
 }
 
@@ -97,9 +100,10 @@ export function suggestSlot({ dates, emptySlots }: Week, { course }: RecipeSumma
 }
 
 export function listMealPlants(catalog: RankedCatalog, meals: PlannedMeal[]): Plant[] {
-  const assessments = meals.flatMap(
-    (meal) => findRecipe(catalog, meal)?.assessment.ingredientAssessments ?? [],
-  );
+  const assessments = meals.flatMap((meal) => {
+    const rankedRecipe = findRecipe(catalog, meal);
+    return rankedRecipe ? listIngredientAssessments(rankedRecipe.assessment) : [];
+  });
   return selectPlants(assessments.flatMap(({ ingredients }) => ingredients));
 }
 

@@ -1,9 +1,10 @@
+import { addToGroup } from "@/features/foods/domain/arrays";
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import type { FoodAssessment } from "@/features/foods/domain/types";
 
 import { hashInteger } from "./hash";
 import type { RecipeIndex, RecipeIndexEntry } from "./recipe";
-import { assessRecipe, type RecipeAssessment } from "./recipeAssessment";
+import { createRecipeAssessor, type RecipeAssessment } from "./recipeAssessment";
 
 export interface RankedRecipe {
   recipe: RecipeIndexEntry;
@@ -14,6 +15,8 @@ export interface RankedRecipe {
 
 export interface RankedCatalog {
   guide: FoodGuide;
+  /** One for each of the index's `ingredientNames`. */
+  nameAssessments: FoodAssessment[];
   /** Highest score first and unscored last, including hidden recipes. */
   recipes: RankedRecipe[];
   /** In the same order. Only a favourite or a meal plan leads to these. */
@@ -22,29 +25,48 @@ export interface RankedCatalog {
   recipesById: ReadonlyMap<number, RankedRecipe>;
 }
 
+const NO_SCORE = -1;
+
 export function compareByScore(first: RankedRecipe, second: RankedRecipe): number {
   return (
-    (second.assessment.score ?? -1) - (first.assessment.score ?? -1) || first.idHash - second.idHash
+    (second.assessment.score ?? NO_SCORE) - (first.assessment.score ?? NO_SCORE) ||
+    first.idHash - second.idHash
   );
+}
+
+/** Gives the order of `compareByScore`. A typed array sorts the scores without a callback. */
+function sortByScore(recipes: RankedRecipe[]): RankedRecipe[] {
+  const recipesByScore = new Map<number, RankedRecipe[]>();
+  for (const recipe of recipes) {
+    addToGroup(recipesByScore, recipe.assessment.score ?? NO_SCORE, recipe);
+  }
+  const sortedRecipes: RankedRecipe[] = [];
+  for (const score of new Float64Array([...recipesByScore.keys()]).sort().reverse()) {
+    const tiedRecipes = recipesByScore.get(score)!;
+    if (tiedRecipes.length > 1) tiedRecipes.sort(compareByScore);
+    for (const recipe of tiedRecipes) sortedRecipes.push(recipe);
+  }
+  return sortedRecipes;
 }
 
 export function rankCatalog(index: RecipeIndex, guide: FoodGuide): RankedCatalog {
   const nameAssessments = index.ingredientNames.map((name) => guide.assessText(name));
-  const getNameAssessment = (nameIndex: number): FoodAssessment => nameAssessments[nameIndex]!;
+  const assessIngredients = createRecipeAssessor(nameAssessments);
   const recipesById = new Map<number, RankedRecipe>();
 
   function rankRecipes(entries: RecipeIndexEntry[]): RankedRecipe[] {
     const rankedRecipes = entries.map((recipe) => ({
       recipe,
-      assessment: assessRecipe(recipe.ingredientIndexes.map(getNameAssessment)),
+      assessment: assessIngredients(recipe.ingredientIndexes),
       idHash: hashInteger(recipe.id),
     }));
     for (const rankedRecipe of rankedRecipes) recipesById.set(rankedRecipe.recipe.id, rankedRecipe);
-    return rankedRecipes.sort(compareByScore);
+    return sortByScore(rankedRecipes);
   }
 
   return {
     guide,
+    nameAssessments,
     recipes: rankRecipes(index.recipes),
     archivedRecipes: rankRecipes(index.archivedRecipes),
     recipesById,

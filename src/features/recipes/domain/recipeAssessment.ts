@@ -1,12 +1,13 @@
 import { getScoreGroup } from "@/features/foods/domain/labels";
+import { memoize } from "@/features/foods/domain/memoize";
 import type { FoodAssessment, FoodGroup, FoodScore } from "@/features/foods/domain/types";
 
 /** What one recipe means for one user. */
 export interface RecipeAssessment {
-  ingredientAssessments: FoodAssessment[];
-  /** The distinct lab foods that the ingredients match. */
-  foods: FoodScore[];
-  /** The mean score of `foods`, or null if there is none. */
+  /** Shared by the recipes of a catalog. `listIngredientAssessments` selects this recipe's. */
+  nameAssessments: FoodAssessment[];
+  ingredientIndexes: number[];
+  /** The mean score of the distinct lab foods that the ingredients match, or null without any. */
   score: number | null;
   hasAvoidFood: boolean;
   hasAllergyConflict: boolean;
@@ -18,41 +19,77 @@ export interface RecipeAssessment {
   isSuitable: boolean;
 }
 
-/** This runs for each recipe of the catalog, so it reads the ingredients in a single pass. */
-export function assessRecipe(ingredientAssessments: FoodAssessment[]): RecipeAssessment {
-  const foods: FoodScore[] = [];
-  let scoreSum = 0;
-  let hasAvoidFood = false;
-  let hasAllergyConflict = false;
-  let isOutsideDiet = false;
-  let hasUnrecognizedIngredient = false;
-  let isSuitable = true;
+interface CountedFood {
+  score: number;
+  /** The last recipe that counted the food, so that no recipe counts it twice. */
+  lastRecipeNumber: number;
+}
 
-  for (const ingredient of ingredientAssessments) {
-    for (const food of ingredient.foods) {
-      if (foods.includes(food)) continue;
-      foods.push(food);
-      scoreSum += food.score;
+/**
+ * Returns a function that assesses the recipe whose ingredients are the given elements of
+ * `nameAssessments`. It runs for each recipe of the catalog, so it builds no list.
+ */
+export function createRecipeAssessor(
+  nameAssessments: FoodAssessment[],
+): (ingredientIndexes: number[]) => RecipeAssessment {
+  const getCountedFood = memoize(({ score }: FoodScore): CountedFood => ({
+    score,
+    lastRecipeNumber: 0,
+  }));
+  // The names of one entry share their list of foods.
+  const listCountedFoods = memoize((foods: readonly FoodScore[]) => foods.map(getCountedFood));
+  const countedFoodsByName = nameAssessments.map(({ foods }) => listCountedFoods(foods));
+  let recipeNumber = 0;
+
+  return (ingredientIndexes) => {
+    recipeNumber += 1;
+    let foodCount = 0;
+    let scoreSum = 0;
+    let hasAvoidFood = false;
+    let hasAllergyConflict = false;
+    let isOutsideDiet = false;
+    let hasUnrecognizedIngredient = false;
+    let isSuitable = true;
+
+    for (const nameIndex of ingredientIndexes) {
+      const ingredient = nameAssessments[nameIndex]!;
+      for (const food of countedFoodsByName[nameIndex]!) {
+        if (food.lastRecipeNumber === recipeNumber) continue;
+        food.lastRecipeNumber = recipeNumber;
+        foodCount += 1;
+        scoreSum += food.score;
+      }
+      if (ingredient.isUnrecognized) hasUnrecognizedIngredient = true;
+      if (ingredient.isSuitable) continue;
+      isSuitable = false;
+      hasAvoidFood ||= ingredient.worstFood?.group === "avoid";
+      hasAllergyConflict ||= ingredient.allergyConflicts.length > 0;
+      isOutsideDiet ||= ingredient.isOutsideDiet;
     }
-    if (ingredient.isUnrecognized) hasUnrecognizedIngredient = true;
-    if (ingredient.isSuitable) continue;
-    isSuitable = false;
-    hasAvoidFood ||= ingredient.worstFood?.group === "avoid";
-    hasAllergyConflict ||= ingredient.allergyConflicts.length > 0;
-    isOutsideDiet ||= ingredient.isOutsideDiet;
-  }
 
-  return {
-    ingredientAssessments,
-    foods,
-    score: foods.length > 0 ? scoreSum / foods.length : null,
-    hasAvoidFood,
-    hasAllergyConflict,
-    isOutsideDiet,
-    isHidden: hasAvoidFood || hasAllergyConflict || isOutsideDiet,
-    hasUnrecognizedIngredient,
-    isSuitable,
+    return {
+      nameAssessments,
+      ingredientIndexes,
+      score: foodCount > 0 ? scoreSum / foodCount : null,
+      hasAvoidFood,
+      hasAllergyConflict,
+      isOutsideDiet,
+      isHidden: hasAvoidFood || hasAllergyConflict || isOutsideDiet,
+      hasUnrecognizedIngredient,
+      isSuitable,
+    };
   };
+}
+
+export function assessRecipe(ingredientAssessments: FoodAssessment[]): RecipeAssessment {
+  return createRecipeAssessor(ingredientAssessments)([...ingredientAssessments.keys()]);
+}
+
+export function listIngredientAssessments({
+  nameAssessments,
+  ingredientIndexes,
+}: RecipeAssessment): FoodAssessment[] {
+  return ingredientIndexes.map((nameIndex) => nameAssessments[nameIndex]!);
 }
 
 /** An allergy outranks the score. */
@@ -60,6 +97,10 @@ export function getRecipeGroup(score: number, hasAllergyConflict: boolean): Food
   return hasAllergyConflict ? "avoid" : getScoreGroup(score);
 }
 
-export function listPlantSpecies({ ingredientAssessments }: RecipeAssessment): string[] {
-  return [...new Set(ingredientAssessments.flatMap(({ plantSpecies }) => plantSpecies))];
+export function listPlantSpecies(assessment: RecipeAssessment): string[] {
+  const species = new Set<string>();
+  for (const { plantSpecies } of listIngredientAssessments(assessment)) {
+    for (const name of plantSpecies) species.add(name);
+  }
+  return [...species];
 }

@@ -8,7 +8,7 @@ import type { DietType } from "@/features/foods/domain/types";
 import { formatCount, formatList } from "@/shared/format/text";
 
 import type { RankedRecipe } from "./rankedCatalog";
-import type { RecipeAssessment } from "./recipeAssessment";
+import { listIngredientAssessments, type RecipeAssessment } from "./recipeAssessment";
 
 export interface RecipeWarning {
   kind: FoodWarning["kind"] | "avoid";
@@ -20,9 +20,11 @@ export interface RecipeWarning {
 
 /** Why a recipe does not suit the user, most serious first. */
 export function listRecipeWarnings(
-  { ingredientAssessments, foods, isOutsideDiet }: RecipeAssessment,
+  assessment: RecipeAssessment,
   dietType: DietType | null,
 ): RecipeWarning[] {
+  if (assessment.isSuitable) return [];
+  const ingredientAssessments = listIngredientAssessments(assessment);
   const warnings: RecipeWarning[] = [];
 
   const conflicts = new Set(ingredientAssessments.flatMap((entry) => entry.allergyConflicts));
@@ -37,7 +39,8 @@ export function listRecipeWarnings(
     warnings.push({ kind: "unchecked", label: UNCHECKED_LABEL, message });
   }
 
-  const avoidNames = foods
+  const foods = new Set(ingredientAssessments.flatMap((entry) => entry.foods));
+  const avoidNames = [...foods]
     .filter(({ group }) => group === "avoid")
     .map(({ name }) => name.toLowerCase());
   if (avoidNames.length > 0) {
@@ -48,7 +51,7 @@ export function listRecipeWarnings(
     });
   }
 
-  if (isOutsideDiet && dietType) {
+  if (assessment.isOutsideDiet && dietType) {
     const label = formatDietConflict(dietType);
     warnings.push({ kind: "diet", label, message: label });
   }

@@ -23,7 +23,7 @@ function describeRecipes({ suitableRecipes, unsuitableCount }: FoodRecipes): str
 
 export function FoodRecipeList({ food }: { food: FoodScore }): ReactNode {
   const { data: catalog, error, refetch } = useRankedCatalog();
-  const recipes = useMemo(() => catalog && findFoodRecipes(food, catalog.recipes), [catalog, food]);
+  const recipes = useMemo(() => catalog && findFoodRecipes(food, catalog), [catalog, food]);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   if (!catalog || !recipes) {

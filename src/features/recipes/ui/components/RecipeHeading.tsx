@@ -9,7 +9,11 @@ import { Text } from "@/shared/ui/Text";
 import { useIsNarrow } from "@/shared/ui/useIsNarrow";
 
 import type { RecipeDetail } from "../../domain/recipe";
-import { getRecipeGroup, type RecipeAssessment } from "../../domain/recipeAssessment";
+import {
+  getRecipeGroup,
+  listIngredientAssessments,
+  type RecipeAssessment,
+} from "../../domain/recipeAssessment";
 import { formatCuisineAndDuration } from "../../domain/recipeText";
 
 const MAX_SCORE = 10;
@@ -23,7 +27,8 @@ interface RecipeHeadingProps {
   hasReport: boolean;
 }
 
-function formatCoverage({ ingredientAssessments }: RecipeAssessment): string {
+function formatCoverage(assessment: RecipeAssessment): string {
+  const ingredientAssessments = listIngredientAssessments(assessment);
   const scoredCount = ingredientAssessments.filter(({ foods }) => foods.length > 0).length;
   if (scoredCount === 0) return "No score: your report has none of these ingredients";
   return `Score covers ${scoredCount} of ${formatCount(ingredientAssessments.length, "ingredient")}`;
