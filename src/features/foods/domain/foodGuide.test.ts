@@ -90,6 +90,8 @@ describe("excluded foods", () => {
     ["beans", "tofu"],
     ["citrus", "lime juice"],
     ["cloudberry", "50 g cloudberries"],
+    ["powder", "garlic powder"],
+    ["zest", "grapefruit, with the zest"],
   ])("%j is found in %j", (excludedFood, text) => {
     const guide = buildGuide({ excludedFoods: [excludedFood] });
     expect(guide.assessText(text).allergyConflicts).toEqual([excludedFood.toLowerCase()]);

@@ -2,6 +2,7 @@ import { addToGroup } from "@/features/foods/domain/arrays";
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import type { FoodAssessment } from "@/features/foods/domain/types";
 
+import { buildFilterIndex, type FilterIndex } from "./filterIndex";
 import { hashInteger } from "./hash";
 import type { RecipeIndex, RecipeIndexEntry } from "./recipe";
 import { createRecipeAssessor, type RecipeAssessment } from "./recipeAssessment";
@@ -19,9 +20,8 @@ export interface RankedCatalog {
   nameAssessments: FoodAssessment[];
   /** Highest score first and unscored last, including hidden recipes. */
   recipes: RankedRecipe[];
-  /** In the same order. Only a favourite or a meal plan leads to these. */
-  archivedRecipes: RankedRecipe[];
-  /** Holds archived recipes too. */
+  filterIndex: FilterIndex;
+  /** Holds archived recipes too. Only a favourite or a meal plan leads to those. */
   recipesById: ReadonlyMap<number, RankedRecipe>;
 }
 
@@ -54,21 +54,14 @@ export function rankCatalog(index: RecipeIndex, guide: FoodGuide): RankedCatalog
   const assessIngredients = createRecipeAssessor(nameAssessments);
   const recipesById = new Map<number, RankedRecipe>();
 
-  function rankRecipes(entries: RecipeIndexEntry[]): RankedRecipe[] {
-    const rankedRecipes = entries.map((recipe) => ({
-      recipe,
-      assessment: assessIngredients(recipe.ingredientIndexes),
-      idHash: hashInteger(recipe.id),
-    }));
-    for (const rankedRecipe of rankedRecipes) recipesById.set(rankedRecipe.recipe.id, rankedRecipe);
-    return sortByScore(rankedRecipes);
+  function addRecipe(recipe: RecipeIndexEntry): RankedRecipe {
+    const assessment = assessIngredients(recipe.ingredientIndexes);
+    const rankedRecipe = { recipe, assessment, idHash: hashInteger(recipe.id) };
+    recipesById.set(recipe.id, rankedRecipe);
+    return rankedRecipe;
   }
 
-  return {
-    guide,
-    nameAssessments,
-    recipes: rankRecipes(index.recipes),
-    archivedRecipes: rankRecipes(index.archivedRecipes),
-    recipesById,
-  };
+  const recipes = sortByScore(index.recipes.map(addRecipe));
+  const filterIndex = buildFilterIndex(recipes, index.archivedRecipes.map(addRecipe));
+  return { guide, nameAssessments, recipes, filterIndex, recipesById };
 }

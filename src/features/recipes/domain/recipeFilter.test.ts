@@ -44,6 +44,18 @@ test("a recipe is found under each of its cuisines", () => {
   expect(listTitles({ cuisine: "Nepali" })).toEqual(["Dal"]);
 });
 
+test("a search within a cuisine lists only that cuisine's matches", () => {
+  expect(listTitles({ searchIds: [1, 2, 3], cuisine: "Italian" })).toEqual(["Risotto"]);
+});
+
+test("a cuisine narrows the favourites", () => {
+  expect(listTitles({ favouriteIds: new Set([2, 3]), cuisine: "Indian" })).toEqual(["Dal"]);
+});
+
+test("a cuisine does not list its archived recipes", () => {
+  expect(listTitles({ cuisine: "British" })).toEqual(["Brine"]);
+});
+
 test("favourites include an archived recipe", () => {
   expect(listTitles({ favouriteIds: new Set([2, 5]) })).toEqual(["Broccoli soup", "Risotto"]);
 });
@@ -69,7 +81,7 @@ test("each hidden recipe is counted once, under its most serious cause", () => {
   ];
   const catalog = buildCatalog(recipes, buildGuide({ allergies: ["peanuts"], dietType: "vegan" }));
 
-  expect(formatHiddenCauses(filterRecipes(catalog, NO_FILTER).hiddenRecipes)).toBe(
+  expect(formatHiddenCauses(filterRecipes(catalog, NO_FILTER).hiddenCountsByCause)).toBe(
     "(1 for your allergies, 1 for foods to avoid and 1 for your diet)",
   );
 });

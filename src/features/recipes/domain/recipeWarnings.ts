@@ -7,8 +7,8 @@ import {
 import type { DietType } from "@/features/foods/domain/types";
 import { formatCount, formatList } from "@/shared/format/text";
 
-import type { RankedRecipe } from "./rankedCatalog";
 import { listIngredientAssessments, type RecipeAssessment } from "./recipeAssessment";
+import type { HiddenCounts } from "./recipeFilter";
 
 export interface RecipeWarning {
   kind: FoodWarning["kind"] | "avoid";
@@ -58,20 +58,13 @@ export function listRecipeWarnings(
   return warnings;
 }
 
-/**
- * "for your diet", or with several causes "(3 for foods to avoid and 1 for your diet)". A recipe
- * counts under its most serious cause.
- */
-export function formatHiddenCauses(hiddenRecipes: RankedRecipe[]): string {
-  const allergy = { text: "for your allergies", count: 0 };
-  const avoid = { text: "for foods to avoid", count: 0 };
-  const diet = { text: "for your diet", count: 0 };
-  for (const { assessment } of hiddenRecipes) {
-    if (assessment.hasAllergyConflict) allergy.count += 1;
-    else if (assessment.hasAvoidFood) avoid.count += 1;
-    else diet.count += 1;
-  }
-  const causes = [allergy, avoid, diet].filter(({ count }) => count > 0);
+/** "for your diet", or with several causes "(3 for foods to avoid and 1 for your diet)". */
+export function formatHiddenCauses({ allergy, avoid, diet }: HiddenCounts): string {
+  const causes = [
+    { text: "for your allergies", count: allergy },
+    { text: "for foods to avoid", count: avoid },
+    { text: "for your diet", count: diet },
+  ].filter(({ count }) => count > 0);
   if (causes.length === 1) return causes[0]!.text;
   return `(${formatList(causes.map(({ count, text }) => `${count.toLocaleString("en-GB")} ${text}`))})`;
 }

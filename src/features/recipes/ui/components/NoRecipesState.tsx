@@ -18,16 +18,16 @@ interface NoRecipesStateProps {
 
 /** Says which filter emptied the list, and offers to lift it. */
 export function NoRecipesState({
-  results: { catalog, filter, hiddenRecipes },
+  results: { catalog, filter, hiddenCount, hiddenCountsByCause },
   onChange,
   onRefresh,
 }: NoRecipesStateProps): ReactNode {
-  if (hiddenRecipes.length > 0) {
+  if (hiddenCount > 0) {
     return (
       <EmptyState
         illustration={potIllustration}
-        title={`${formatCount(hiddenRecipes.length, "recipe is", "recipes are")} hidden`}
-        message={`We hid every match ${formatHiddenCauses(hiddenRecipes)}.`}
+        title={`${formatCount(hiddenCount, "recipe is", "recipes are")} hidden`}
+        message={`We hid every match ${formatHiddenCauses(hiddenCountsByCause)}.`}
         action={{ label: "Show hidden recipes", onPress: () => onChange({ isShowingAll: true }) }}
       />
     );

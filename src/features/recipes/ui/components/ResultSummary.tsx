@@ -13,9 +13,10 @@ interface ResultSummaryProps {
 }
 
 export function ResultSummary({ results, isSearching }: ResultSummaryProps): ReactNode {
-  const { catalog, filter, listedRecipes, hiddenRecipes, suitableCount } = results;
+  const { catalog, filter, listedRecipes, hiddenCount, hiddenCountsByCause, suitableCount } =
+    results;
   const { hasReport } = catalog.guide;
-  const listedHiddenCount = filter.isShowingAll ? hiddenRecipes.length : 0;
+  const listedHiddenCount = filter.isShowingAll ? hiddenCount : 0;
   const uncheckedCount = listedRecipes.length - listedHiddenCount - suitableCount;
   const suitableText =
     suitableCount === 0 ? "None suit you" : formatCount(suitableCount, "suits you", "suit you");
@@ -23,17 +24,17 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
   // The first recipe can hold an allergen once the hidden ones are listed.
   const orderText = listedHiddenCount > 0 ? "highest score first" : "best match first";
   const hiddenText = filter.isShowingAll
-    ? `${formatCount(hiddenRecipes.length, "recipe")} shown with a warning`
-    : `${formatCount(hiddenRecipes.length, "recipe")} hidden`;
+    ? `${formatCount(hiddenCount, "recipe")} shown with a warning`
+    : `${formatCount(hiddenCount, "recipe")} hidden`;
   return (
     <View accessible aria-live="polite" className="gap-0.5">
       <Text color="textMuted">
         <Text weight="medium">{isSearching ? "Searching…" : countText}</Text>
         {hasReport && !isSearching && ` · ${orderText}`}
       </Text>
-      {hiddenRecipes.length > 0 && (
+      {hiddenCount > 0 && (
         <Text variant="caption" color="textMuted">
-          {hiddenText} {formatHiddenCauses(hiddenRecipes)}
+          {hiddenText} {formatHiddenCauses(hiddenCountsByCause)}
         </Text>
       )}
       {uncheckedCount > 0 && (
