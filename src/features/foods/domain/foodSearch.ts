@@ -22,7 +22,7 @@ function isWordMatch(queryWord: string, word: string): boolean {
   );
 }
 
-function getDistance(queryWords: string[], nameWords: string[]): number {
+function getDistance(queryWords: readonly string[], nameWords: readonly string[]): number {
   const isMatch = queryWords.every((queryWord) =>
     nameWords.some((word) => isWordMatch(queryWord, word)),
   );

@@ -8,7 +8,7 @@ const CUT_WORDS = new Set(["steak", "meat"]);
 const PEPPER_WORDS = new Set(["pepper", "peppers"]);
 
 function isGenericNoun(
-  words: string[],
+  words: readonly string[],
   match: IngredientMatch,
   previous: Ingredient,
   reference: IngredientReference,
@@ -25,7 +25,7 @@ function isGenericNoun(
 
 /** Reads "salmon steak", "habanero pepper" and "Roquefort cheese" as one food each. */
 export function mergeGenericNouns(
-  words: string[],
+  words: readonly string[],
   matches: IngredientMatch[],
   reference: IngredientReference,
 ): IngredientMatch[] {

@@ -15,7 +15,7 @@ export interface Mention extends Span {
 }
 
 export interface ParsedText {
-  words: string[];
+  words: readonly string[];
   mentions: Mention[];
   /** Words that name a food without being an ingredient, such as "peanut-free". */
   ignoredSpans: Span[];
@@ -29,16 +29,16 @@ const STANDARD_KINDS = new Set(splitWords("regular ordinary"));
 const CONJUNCTIONS = new Set([SEPARATOR, ...splitWords("and or with plus")]);
 
 /** False for "eggs free range" and "fish free of bones". */
-function isAbsenceWord(words: string[], index: number): boolean {
+function isAbsenceWord(words: readonly string[], index: number): boolean {
   return words[index] === "free" && !FREE_CONTINUATIONS.has(getWord(words, index + 1));
 }
 
-function hasConjunction(words: string[], start: number, end: number): boolean {
+function hasConjunction(words: readonly string[], start: number, end: number): boolean {
   return words.slice(start, end).some((word) => CONJUNCTIONS.has(word));
 }
 
 /** In "3 cloves garlic" and "garlic, 3 cloves" the clove is a unit, not the spice. */
-function isGarlicUnit(words: string[], { start, end }: Span): boolean {
+function isGarlicUnit(words: readonly string[], { start, end }: Span): boolean {
   const garlicIndex = words[end - 1] === "clove" ? words.indexOf("garlic") : -1;
   if (garlicIndex < 0) return false;
   if (garlicIndex >= end) return !hasConjunction(words, end, garlicIndex);
@@ -47,7 +47,7 @@ function isGarlicUnit(words: string[], { start, end }: Span): boolean {
 }
 
 /** The span in which `match` names no ingredient: "sugar-free", "no-salt", "walnut-sized". */
-export function findIgnoredSpan(words: string[], match: Span): Span | undefined {
+export function findIgnoredSpan(words: readonly string[], match: Span): Span | undefined {
   if (isAbsenceWord(words, match.end) || COMPARISON_WORDS.has(getWord(words, match.end))) {
     return { start: match.start, end: match.end + 1 };
   }
@@ -55,7 +55,7 @@ export function findIgnoredSpan(words: string[], match: Span): Span | undefined 
 }
 
 /** The claims that are not part of a known phrase, as that in "gluten-free pasta" is. */
-function findClaims(words: string[], matches: Span[]): PhraseMatch<DietaryClaim>[] {
+function findClaims(words: readonly string[], matches: Span[]): PhraseMatch<DietaryClaim>[] {
   const claims = CLAIM_PHRASES.findLongest(words);
   if (claims.length === 0) return claims;
   return claims.filter(
@@ -67,7 +67,7 @@ function findClaims(words: string[], matches: Span[]): PhraseMatch<DietaryClaim>
 
 /** A claim applies to the next food only, and not across a conjunction: "vegan or real butter". */
 function buildMentions(
-  words: string[],
+  words: readonly string[],
   matches: PhraseMatch<Ingredient>[],
   claimMatches: PhraseMatch<DietaryClaim>[],
 ): Mention[] {
@@ -82,7 +82,7 @@ function buildMentions(
   });
 }
 
-function hasUnknownWord(words: string[], mentions: Span[], ignoredSpans: Span[]): boolean {
+function hasUnknownWord(words: readonly string[], mentions: Span[], ignoredSpans: Span[]): boolean {
   for (let start = 0; start < words.length; start++) {
     if (isPreparationWord(words[start]!)) continue;
     const span = { start, end: start + 1 };
@@ -92,7 +92,7 @@ function hasUnknownWord(words: string[], mentions: Span[], ignoredSpans: Span[])
 }
 
 /** True for "onion rings" and "oat milk or regular", whose preparation words imply another food. */
-function impliesAnotherFood(words: string[], mentions: Span[]): boolean {
+function impliesAnotherFood(words: readonly string[], mentions: Span[]): boolean {
   let lastEnd = 0;
   for (const { end } of mentions) {
     if (DISH_SHAPES.has(getWord(words, end))) return true;
@@ -104,7 +104,7 @@ function impliesAnotherFood(words: string[], mentions: Span[]): boolean {
   return false;
 }
 
-function parseFreeText(words: string[], reference: IngredientReference): ParsedText {
+function parseFreeText(words: readonly string[], reference: IngredientReference): ParsedText {
   const matches = reference.phrases.findLongest(words);
   const claims = findClaims(words, matches);
   const ignoredSpans: Span[] = claims.length > 0 ? [...claims] : [];
@@ -128,7 +128,7 @@ function parseFreeText(words: string[], reference: IngredientReference): ParsedT
 }
 
 /** The text whose `words` are nothing but a name of `ingredient`. */
-export function buildEntryText(ingredient: Ingredient, words: string[]): ParsedText {
+export function buildEntryText(ingredient: Ingredient, words: readonly string[]): ParsedText {
   const mentions = [{ ingredient, start: 0, end: words.length, claims: [] }];
   return { words, mentions, ignoredSpans: [], isUnrecognized: false };
 }

@@ -9,7 +9,7 @@ import { SEPARATOR, splitWords } from "./words";
 type FoodsByIngredient = Map<Ingredient, readonly FoodScore[]>;
 
 /** "Beans, green" and "Pepper (black)" are also "green beans" and "black pepper". */
-function listWordOrders(name: string): string[][] {
+function listWordOrders(name: string): (readonly string[])[] {
   const words = splitWords(name);
   const separatorIndex = words.indexOf(SEPARATOR);
   if (separatorIndex < 0) return [words];

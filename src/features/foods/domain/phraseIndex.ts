@@ -20,7 +20,7 @@ interface TrieNode<Value> {
 export class PhraseIndex<Value> {
   private readonly root: TrieNode<Value> = { value: undefined, children: undefined };
 
-  set(words: string[], value: Value): void {
+  set(words: readonly string[], value: Value): void {
     if (words.length === 0) return;
     let node = this.root;
     for (const word of words) {
@@ -36,7 +36,7 @@ export class PhraseIndex<Value> {
     node.value = value;
   }
 
-  get(words: string[]): Value | undefined {
+  get(words: readonly string[]): Value | undefined {
     let node = this.root.children?.get(words[0] ?? "");
     for (let index = 1; node && index < words.length; index++) {
       node = node.children?.get(toFollowingWord(words[index]!));
@@ -45,7 +45,7 @@ export class PhraseIndex<Value> {
   }
 
   /** Every occurrence of every phrase, overlapping ones included. */
-  findAll(words: string[]): PhraseMatch<Value>[] {
+  findAll(words: readonly string[]): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
     const firstNodes = this.root.children;
     if (!firstNodes) return matches;
@@ -63,12 +63,15 @@ export class PhraseIndex<Value> {
    * The phrases that do not overlap, chosen longest first, in the order of the text. Of two equally
    * long ones the later wins, because "brown rice vinegar" is a rice vinegar.
    */
-  findLongest(words: string[], isEligible?: (span: Span) => boolean): PhraseMatch<Value>[] {
+  findLongest(
+    words: readonly string[],
+    isEligible?: (span: Span) => boolean,
+  ): PhraseMatch<Value>[] {
     return this.findLongestBetween(words, 0, words.length, isEligible);
   }
 
   private findLongestBetween(
-    words: string[],
+    words: readonly string[],
     rangeStart: number,
     rangeEnd: number,
     isEligible: ((span: Span) => boolean) | undefined,

@@ -7,7 +7,7 @@ type IngredientMatch = PhraseMatch<Ingredient>;
 
 /** In "peanut, corn or olive oil", `lastMatch` is olive oil and the result is the other two oils. */
 function findAlternatives(
-  words: string[],
+  words: readonly string[],
   lastMatch: IngredientMatch,
   reference: IngredientReference,
 ): IngredientMatch[] {
@@ -44,7 +44,7 @@ function canReplace(alternative: IngredientMatch, match: IngredientMatch): boole
 
 /** Reads "soy or fish sauce" as soy sauce or fish sauce. */
 export function expandSharedHeads(
-  words: string[],
+  words: readonly string[],
   matches: IngredientMatch[],
   reference: IngredientReference,
 ): IngredientMatch[] {

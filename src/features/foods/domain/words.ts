@@ -51,24 +51,27 @@ function computeStem(token: string): string {
   return singular.length > 2 && singular.endsWith("y") ? `${singular.slice(0, -1)}i` : singular;
 }
 
-/** `chunk` holds no space. Regular expressions are slow on Hermes, and most chunks recur. */
-const splitChunk: (chunk: string) => string[] = memoize((chunk) => {
-  if (chunk === "") return [];
-  if (SEPARATORS.has(chunk[0]!)) return [SEPARATOR, ...splitChunk(chunk.slice(1))];
-  if (SEPARATORS.has(chunk[chunk.length - 1]!))
-    return [...splitChunk(chunk.slice(0, -1)), SEPARATOR];
+// Regular expressions are slow on Hermes, and most chunks occur in many names.
+const tokenizeChunk = memoize((chunk: string): readonly string[] => {
   const lowerCaseChunk = chunk.toLowerCase();
-  if (!NON_LETTER.test(lowerCaseChunk)) return [computeStem(lowerCaseChunk)];
+  if (chunk !== "" && !NON_LETTER.test(lowerCaseChunk)) return [computeStem(lowerCaseChunk)];
   return (foldText(chunk).match(TOKEN) ?? []).map(computeStem);
 });
 
+/** `chunk` holds no space. "onion," and "(onion" reuse the words of "onion". */
+const splitChunk = memoize((chunk: string): readonly string[] => {
+  if (SEPARATORS.has(chunk.slice(-1))) return [...tokenizeChunk(chunk.slice(0, -1)), SEPARATOR];
+  if (SEPARATORS.has(chunk.charAt(0))) return [SEPARATOR, ...tokenizeChunk(chunk.slice(1))];
+  return tokenizeChunk(chunk);
+});
+
 /** Splits text into stems and separators. Case, accents, plurals and other punctuation are lost. */
-export function splitWords(text: string): string[] {
+export function splitWords(text: string): readonly string[] {
   return text.includes(" ") ? text.split(" ").flatMap(splitChunk) : splitChunk(text);
 }
 
 /** "" if `index` is out of range. A negative index is a slow property lookup on Hermes. */
-export function getWord(words: string[], index: number): string {
+export function getWord(words: readonly string[], index: number): string {
   return index >= 0 && index < words.length ? words[index]! : "";
 }
 
