@@ -1,14 +1,9 @@
 import { ALLERGEN_PHRASES } from "./allergenNames";
 import { mergeDistinct } from "./arrays";
-import type { Mention, ParsedText } from "./ingredientParser";
+import { listRemainingAllergens } from "./dietaryClaims";
+import type { ParsedText } from "./ingredientParser";
 import { overlapsAny } from "./phraseIndex";
 import type { Allergen } from "./types";
-
-function listMentionAllergens({ ingredient, claims }: Mention): Allergen[] {
-  if (claims.length === 0) return ingredient.allergens;
-  const absentAllergens = claims.flatMap((claim) => claim.absentAllergens);
-  return ingredient.allergens.filter((allergen) => !absentAllergens.includes(allergen));
-}
 
 /** The distinct allergens of the entries that a text names, and those that its other words name. */
 export function listAllergens({
@@ -18,8 +13,9 @@ export function listAllergens({
   isUnrecognized,
 }: ParsedText): readonly Allergen[] {
   let allergens: readonly Allergen[] = [];
-  for (const mention of mentions)
-    allergens = mergeDistinct(allergens, listMentionAllergens(mention));
+  for (const { ingredient, claims } of mentions) {
+    allergens = mergeDistinct(allergens, listRemainingAllergens(ingredient, claims));
+  }
   if (!isUnrecognized) return allergens;
   for (const match of ALLERGEN_PHRASES.findAll(words)) {
     if (overlapsAny(match, mentions) || overlapsAny(match, ignoredSpans)) continue;

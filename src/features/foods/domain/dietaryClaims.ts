@@ -9,13 +9,15 @@ export interface DietaryClaim {
   diets: DietType[];
 }
 
-const NO_SEAFOOD: Allergen[] = ["fish", "crustaceans", "molluscs"];
+export const SEAFOOD_ALLERGENS: Allergen[] = ["fish", "crustaceans", "molluscs"];
+export const ANIMAL_ALLERGENS: Allergen[] = ["milk", "eggs", ...SEAFOOD_ALLERGENS];
+
 const VEGAN: DietaryClaim = {
-  absentAllergens: ["milk", "eggs", ...NO_SEAFOOD],
+  absentAllergens: ANIMAL_ALLERGENS,
   diets: ["pescatarian", "vegetarian", "vegan"],
 };
 const VEGETARIAN: DietaryClaim = {
-  absentAllergens: NO_SEAFOOD,
+  absentAllergens: SEAFOOD_ALLERGENS,
   diets: ["pescatarian", "vegetarian"],
 };
 
@@ -41,6 +43,12 @@ const CLAIMS_BY_PHRASE: Record<string, DietaryClaim> = {
 export const CLAIM_PHRASES = new PhraseIndex<DietaryClaim>();
 for (const [phrase, claim] of Object.entries(CLAIMS_BY_PHRASE)) {
   CLAIM_PHRASES.set(splitWords(phrase), claim);
+}
+
+export function listRemainingAllergens(ingredient: Ingredient, claims: DietaryClaim[]): Allergen[] {
+  if (claims.length === 0) return ingredient.allergens;
+  const absentAllergens = claims.flatMap((claim) => claim.absentAllergens);
+  return ingredient.allergens.filter((allergen) => !absentAllergens.includes(allergen));
 }
 
 /** True for cheese and "vegan": such a product is a substitute whose contents are not known. */

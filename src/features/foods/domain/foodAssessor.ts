@@ -1,26 +1,14 @@
 import { listAllergens } from "./allergens";
 import { appendDistinct, mergeDistinct } from "./arrays";
+import { violatesDiet } from "./diets";
 import { createExcludedFoodFinder } from "./excludedFoodFinder";
-import type { Mention, ParsedText } from "./ingredientParser";
+import type { ParsedText } from "./ingredientParser";
 import type { IngredientReference } from "./ingredientReference";
 import { ALLERGEN_LABELS } from "./labels";
-import type {
-  Allergen,
-  DietaryRestrictions,
-  DietType,
-  FoodAssessment,
-  FoodScore,
-  Ingredient,
-} from "./types";
+import type { Allergen, DietaryRestrictions, FoodAssessment, FoodScore, Ingredient } from "./types";
 
 export function hasAllergies({ allergies, excludedFoods }: DietaryRestrictions): boolean {
   return allergies.length > 0 || excludedFoods.length > 0;
-}
-
-function suitsDiet({ ingredient, claims }: Mention, dietType: DietType): boolean {
-  return (
-    ingredient.diets.includes(dietType) || claims.some(({ diets }) => diets.includes(dietType))
-  );
 }
 
 function findWorstFood(foods: readonly FoodScore[]): FoodScore | null {
@@ -52,10 +40,9 @@ export function createFoodAssessor(
     let isOutsideDiet = false;
 
     for (const name of otherNames.length > 0 ? [text, ...otherNames] : [text]) {
-      for (const mention of name.mentions) {
-        if (dietType && !suitsDiet(mention, dietType)) isOutsideDiet = true;
-        if (mention.claims.length > 0) continue;
-        const { ingredient } = mention;
+      for (const { ingredient, claims } of name.mentions) {
+        if (dietType && violatesDiet(ingredient, claims, dietType, reference)) isOutsideDiet = true;
+        if (claims.length > 0) continue;
         ingredients = appendDistinct(ingredients, ingredient);
         if (ingredient.plantSpecies)
           plantSpecies = appendDistinct(plantSpecies, ingredient.plantSpecies);

@@ -1,0 +1,38 @@
+import { readRealIngredients } from "@dev/testing/realIngredients";
+
+import { createFoodGuide } from "./foodGuide";
+import type { DietaryRestrictions, DietType } from "./types";
+
+const INGREDIENTS = readRealIngredients();
+const UNCHECKED = { isOutsideDiet: false, isUnchecked: true, isSuitable: false };
+
+function assessText(text: string, restrictions: Partial<DietaryRestrictions>) {
+  const defaults = { allergies: [], excludedFoods: [], dietType: null };
+  return createFoodGuide(null, INGREDIENTS, { ...defaults, ...restrictions }).assessText(text);
+}
+
+describe("a food that is free of an animal product", () => {
+  test.each<[DietType, string]>([
+    ["vegan", "dairy-free milk"],
+    ["vegan", "non-dairy cream"],
+    ["vegan", "dairy-free Greek yoghurt"],
+    ["vegan", "egg-free mayonnaise"],
+    ["vegan", "dairy-free egg-free ice cream"],
+    ["vegetarian", "dairy-free pesto"],
+    ["vegetarian", "fish-free fish sauce"],
+  ])("for a %s, %j is unchecked and not outside the diet", (dietType, text) => {
+    expect(assessText(text, { dietType })).toMatchObject(UNCHECKED);
+  });
+
+  test.each<[DietType, string]>([
+    ["vegan", "dairy-free ice cream"],
+    ["vegan", "lactose-free milk"],
+    ["vegan", "gluten-free naan"],
+    ["vegan", "dairy-free milk or cream"],
+    ["vegetarian", "dairy-free chorizo"],
+    ["vegetarian", "dairy-free Caesar dressing"],
+    ["pescatarian", "dairy-free cream of chicken soup"],
+  ])("for a %s, %j is still outside the diet", (dietType, text) => {
+    expect(assessText(text, { dietType }).isOutsideDiet).toBe(true);
+  });
+});
