@@ -1,5 +1,6 @@
 import { CLAIM_PHRASES, contradictsClaims, type DietaryClaim } from "./dietaryClaims";
 import { mergeGenericNouns } from "./genericNouns";
+import { findImpliedClaim } from "./impliedClaims";
 import type { IngredientReference } from "./ingredientReference";
 import { overlapsAny, type PhraseMatch, type Span } from "./phraseIndex";
 import { isPreparationWord } from "./preparationWords";
@@ -66,20 +67,36 @@ function findClaims(words: readonly string[], matches: Span[]): PhraseMatch<Diet
 }
 
 /** A claim applies to the next food only, and not across a conjunction: "vegan or real butter". */
+function listStatedClaims(
+  words: readonly string[],
+  claimMatches: PhraseMatch<DietaryClaim>[],
+  previousFoodEnd: number,
+  foodStart: number,
+): DietaryClaim[] {
+  if (claimMatches.length === 0) return [];
+  return claimMatches
+    .filter((claim) => previousFoodEnd <= claim.start && claim.end <= foodStart)
+    .filter((claim) => !hasConjunction(words, claim.end, foodStart))
+    .map(({ value }) => value);
+}
+
 function buildMentions(
   words: readonly string[],
   matches: PhraseMatch<Ingredient>[],
   claimMatches: PhraseMatch<DietaryClaim>[],
 ): Mention[] {
-  return matches.map(({ value: ingredient, start, end }, index) => {
-    if (claimMatches.length === 0) return { ingredient, start, end, claims: [] };
-    const previousEnd = matches[index - 1]?.end ?? 0;
-    const claims = claimMatches
-      .filter((claim) => previousEnd <= claim.start && claim.end <= start)
-      .filter((claim) => !hasConjunction(words, claim.end, start))
-      .map(({ value }) => value);
+  return matches.map((match, index) => {
+    const { value: ingredient, start, end } = match;
+    const previousEnd = index > 0 ? matches[index - 1]!.end : 0;
+    const claims = listStatedClaims(words, claimMatches, previousEnd, start);
+    const impliedClaim = findImpliedClaim(words, match);
+    if (impliedClaim) claims.push(impliedClaim);
     return { ingredient, start, end, claims: contradictsClaims(ingredient, claims) ? claims : [] };
   });
+}
+
+function isSubstitute({ claims }: Mention): boolean {
+  return claims.length > 0;
 }
 
 function hasUnknownWord(words: readonly string[], mentions: Span[], ignoredSpans: Span[]): boolean {
@@ -121,7 +138,7 @@ function parseFreeText(words: readonly string[], reference: IngredientReference)
   // Preparation words alone can name a food too: "2 whites", "jumbo shells".
   const isUnrecognized =
     mentions.length === 0 ||
-    (claims.length > 0 && mentions.some((mention) => mention.claims.length > 0)) ||
+    mentions.some(isSubstitute) ||
     hasUnknownWord(words, mentions, ignoredSpans) ||
     impliesAnotherFood(words, mentions);
   return { words, mentions, ignoredSpans, isUnrecognized };

@@ -36,3 +36,33 @@ describe("a food that is free of an animal product", () => {
     expect(assessText(text, { dietType }).isOutsideDiet).toBe(true);
   });
 });
+
+describe("a replacement for a food", () => {
+  test.each([
+    "egg replacer",
+    "2 tsp egg replacer powder",
+    "egg substitute, beaten",
+    "milk alternative",
+    "meat substitutes",
+    "mock duck",
+  ])("%j is unchecked for a vegan and not outside the diet", (text) => {
+    expect(assessText(text, { dietType: "vegan" })).toMatchObject(UNCHECKED);
+  });
+
+  test.each(["egg or egg replacer", "butter - substitute oil", "imitation crab meat"])(
+    "%j is still not vegan",
+    (text) => {
+      expect(assessText(text, { dietType: "vegan" }).isOutsideDiet).toBe(true);
+    },
+  );
+
+  test("keeps the allergens of the food that it replaces", () => {
+    expect(assessText("egg substitute", { allergies: ["eggs"] }).allergyConflicts).toEqual([
+      "eggs",
+    ]);
+  });
+
+  test("is unchecked if it replaces a plant food", () => {
+    expect(assessText("sugar substitute", { allergies: ["milk"] })).toMatchObject(UNCHECKED);
+  });
+});
