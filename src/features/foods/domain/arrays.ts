@@ -1,4 +1,4 @@
-// On Hermes a `push` costs as much as eight array literals, and a Set more. Most lists of one
+// On Hermes a `push` costs as much as several array literals, and a Set more. Most lists of one
 // ingredient have at most one item, so these functions return an argument or a literal if they can.
 
 export function appendDistinct<Item>(items: readonly Item[], item: Item): readonly Item[] {

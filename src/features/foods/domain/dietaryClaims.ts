@@ -12,6 +12,7 @@ export interface DietaryClaim {
 export const SEAFOOD_ALLERGENS: Allergen[] = ["fish", "crustaceans", "molluscs"];
 export const ANIMAL_ALLERGENS: Allergen[] = ["milk", "eggs", ...SEAFOOD_ALLERGENS];
 
+export const NON_DAIRY: DietaryClaim = { absentAllergens: ["milk"], diets: [] };
 const VEGAN: DietaryClaim = {
   absentAllergens: ANIMAL_ALLERGENS,
   diets: ["pescatarian", "vegetarian", "vegan"],
@@ -30,8 +31,8 @@ const CLAIMS_BY_PHRASE: Record<string, DietaryClaim> = {
   ),
   "gluten free": { absentAllergens: ["gluten", "wheat"], diets: [] },
   "lactose free": { absentAllergens: [], diets: [] },
-  "non dairy": { absentAllergens: ["milk"], diets: [] },
-  nondairy: { absentAllergens: ["milk"], diets: [] },
+  "non dairy": NON_DAIRY,
+  nondairy: NON_DAIRY,
   eggless: { absentAllergens: ["eggs"], diets: [] },
   vegan: VEGAN,
   "plant based": VEGAN,

@@ -89,7 +89,7 @@ function buildMentions(
     const { value: ingredient, start, end } = match;
     const previousEnd = index > 0 ? matches[index - 1]!.end : 0;
     const claims = listStatedClaims(words, claimMatches, previousEnd, start);
-    const impliedClaim = findImpliedClaim(words, match);
+    const impliedClaim = findImpliedClaim(words, match, matches[index + 1]);
     if (impliedClaim) claims.push(impliedClaim);
     return { ingredient, start, end, claims: contradictsClaims(ingredient, claims) ? claims : [] };
   });

@@ -66,3 +66,37 @@ describe("a replacement for a food", () => {
     expect(assessText("sugar substitute", { allergies: ["milk"] })).toMatchObject(UNCHECKED);
   });
 });
+
+describe("a plant product with a dairy name", () => {
+  test.each([
+    "shea butter",
+    "pumpkin seed butter",
+    "250 ml hemp milk, warmed",
+    "pea milk",
+    "cashew cheese",
+    "oat yogurt",
+  ])("%j is unchecked for a vegan with a milk allergy, and has no conflict", (text) => {
+    expect(assessText(text, { allergies: ["milk"], dietType: "vegan" })).toMatchObject({
+      ...UNCHECKED,
+      allergyConflicts: [],
+    });
+  });
+
+  test("keeps the allergens of its plant", () => {
+    expect(assessText("macadamia milk", {}).allergens).toEqual(["tree_nuts"]);
+  });
+
+  test.each([
+    "garlic butter",
+    "walnut butter",
+    "banana milk",
+    "soy cheese",
+    "hazelnut milk chocolate",
+    "coconut butter chicken",
+    "coconut, butter",
+    "whole or hemp milk",
+    "shea butter or butter",
+  ])("%j still has milk", (text) => {
+    expect(assessText(text, {}).allergens).toContain("milk");
+  });
+});
