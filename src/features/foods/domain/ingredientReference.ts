@@ -45,9 +45,8 @@ export class IngredientReference {
   /** Tests the entry itself and its base foods at every depth: spaghetti, pasta, wheat. */
   hasComponent(ingredient: Ingredient, isMatch: (component: Ingredient) => boolean): boolean {
     if (isMatch(ingredient)) return true;
-    for (const name of ingredient.baseFoods) {
-      const base = this.findExactIngredient(name);
-      if (base && this.hasComponent(base, isMatch)) return true;
+    for (const base of this.listBaseFoods(ingredient)) {
+      if (this.hasComponent(base, isMatch)) return true;
     }
     return false;
   }

@@ -79,26 +79,26 @@ export class PhraseIndex<Value> {
     const firstNodes = this.root.children;
     if (!firstNodes || rangeStart === rangeEnd) return [];
     let longest: PhraseMatch<Value> | undefined;
-    let minLength = 1;
-    for (let start = rangeStart; start + minLength <= rangeEnd; start++) {
+    // The words outside these bounds are in no phrase, so they are not searched again.
+    let firstStart = rangeEnd;
+    let lastEnd = rangeStart;
+    for (let start = rangeStart; start < rangeEnd; start++) {
       let node = firstNodes.get(words[start]!);
       for (let end = start + 1; node; end++) {
         const { value } = node;
-        if (
-          value !== undefined &&
-          end - start >= minLength &&
-          (isEligible?.({ start, end }) ?? true)
-        ) {
-          longest = { value, start, end };
-          minLength = end - start;
+        if (value !== undefined && (isEligible?.({ start, end }) ?? true)) {
+          if (start < firstStart) firstStart = start;
+          if (end > lastEnd) lastEnd = end;
+          if (!longest || end - start >= getLength(longest)) longest = { value, start, end };
         }
         node = end < rangeEnd ? node.children?.get(toFollowingWord(words[end]!)) : undefined;
       }
     }
     if (!longest) return [];
-    const before = this.findLongestBetween(words, rangeStart, longest.start, isEligible);
-    const after = this.findLongestBetween(words, longest.end, rangeEnd, isEligible);
-    return before.length + after.length === 0 ? [longest] : [...before, longest, ...after];
+    if (getLength(longest) === lastEnd - firstStart) return [longest];
+    const before = this.findLongestBetween(words, firstStart, longest.start, isEligible);
+    const after = this.findLongestBetween(words, longest.end, lastEnd, isEligible);
+    return [...before, longest, ...after];
   }
 }
 
