@@ -38,10 +38,15 @@ export const recipeRoutes = [
   ),
   defineRoute("get", "/v1/recipes/search", ({ state, query }) => {
     const searchText = (query.get("query") ?? "").toLowerCase();
-    const matches = state.recipes.filter(({ title, ingredients }) =>
-      [title, ...ingredients.map(({ name }) => name)].join().toLowerCase().includes(searchText),
+    const isMatch = (text: string): boolean => text.toLowerCase().includes(searchText);
+    const titleMatches = state.recipes.filter(({ title }) => isMatch(title));
+    const otherMatches = state.recipes.filter(
+      ({ title, ingredients }) => !isMatch(title) && ingredients.some(({ name }) => isMatch(name)),
     );
-    return { recipeIds: matches.map(({ id }) => id) };
+    return {
+      recipeIds: [...titleMatches, ...otherMatches].map(({ id }) => id),
+      titleMatchCount: titleMatches.length,
+    };
   }),
   defineRoute("get", "/v1/recipes/{recipe_id}", ({ state, pathParameters }) =>
     getRecipe(state, Number(pathParameters.recipe_id)),

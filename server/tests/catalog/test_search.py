@@ -71,6 +71,14 @@ def test_orders_by_the_terms_in_the_title(search_titles, load_recipes):
     assert search_titles("welsh leek") == ["Welsh leek broth", "Leek broth", "Broth"]
 
 
+def test_counts_the_title_matches(client, user, load_recipes):
+    load_recipes(*RECIPES)
+
+    result = client.get("/v1/recipes/search?query=chicken", headers=user.headers).json()
+
+    assert (len(result["recipeIds"]), result["titleMatchCount"]) == (2, 1)
+
+
 def test_a_phrase_does_not_span_two_ingredients(search_titles, import_nodes):
     import_nodes(build_node("Salsa", recipeIngredient=["1 chilli, red", "1 onion"]))
 

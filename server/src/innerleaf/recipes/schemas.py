@@ -73,6 +73,9 @@ class RecipeIndex(ApiModel):
 
 class RecipeSearchResult(ApiModel):
     recipe_ids: list[int] = Field(description="Every match, with title matches first.")
+    title_match_count: int = Field(
+        description="How many of them have the whole query in the title."
+    )
 
 
 class RecipeImage(ApiModel):

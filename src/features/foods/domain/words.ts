@@ -51,18 +51,12 @@ function computeStem(token: string): string {
   return singular.length > 2 && singular.endsWith("y") ? `${singular.slice(0, -1)}i` : singular;
 }
 
-// Regular expressions are slow on Hermes, and most chunks occur in many names.
-const tokenizeChunk = memoize((chunk: string): readonly string[] => {
+/** `chunk` holds no space. Regular expressions are slow on Hermes, and most chunks recur. */
+const splitChunk = memoize((chunk: string): readonly string[] => {
   const lowerCaseChunk = chunk.toLowerCase();
   if (chunk !== "" && !NON_LETTER.test(lowerCaseChunk)) return [computeStem(lowerCaseChunk)];
+  if (SEPARATORS.has(chunk.slice(-1))) return [...splitChunk(chunk.slice(0, -1)), SEPARATOR];
   return (foldText(chunk).match(TOKEN) ?? []).map(computeStem);
-});
-
-/** `chunk` holds no space. "onion," and "(onion" reuse the words of "onion". */
-const splitChunk = memoize((chunk: string): readonly string[] => {
-  if (SEPARATORS.has(chunk.slice(-1))) return [...tokenizeChunk(chunk.slice(0, -1)), SEPARATOR];
-  if (SEPARATORS.has(chunk.charAt(0))) return [SEPARATOR, ...tokenizeChunk(chunk.slice(1))];
-  return tokenizeChunk(chunk);
 });
 
 /** Splits text into stems and separators. Case, accents, plurals and other punctuation are lost. */

@@ -11,7 +11,7 @@ import type { Loadable } from "@/shared/api/loadable";
 import { UNSTORED_RESOURCE } from "@/shared/api/queryClient";
 
 import { useSyncedFavourites } from "./favouriteQueries";
-import type { RecipeDetail, RecipeIndex } from "../domain/recipe";
+import type { RecipeDetail, RecipeIndex, RecipeSearchResult } from "../domain/recipe";
 import { fetchRecipeIndex } from "../infrastructure/fetchRecipeIndex";
 
 const INDEX_STALE_TIME_MS = 60 * 60_000;
@@ -43,17 +43,17 @@ export function useRecipe(recipeId: number): Loadable<RecipeDetail> {
 }
 
 /**
- * The ids that match `query`, most relevant first, or null for an empty `query`. Each query has
- * its own key, so a slow earlier response cannot replace a later one.
+ * The data is null for an empty `query`. Each query has its own key, so a slow earlier response
+ * cannot replace a later one.
  */
-export function useRecipeSearch(query: string): UseQueryResult<number[] | null> {
+export function useRecipeSearch(query: string): UseQueryResult<RecipeSearchResult | null> {
   const api = useApi();
   return useQuery({
     queryKey: [UNSTORED_RESOURCE, query],
     async queryFn({ signal }) {
       if (query === "") return null;
       const call = api.GET("/v1/recipes/search", { params: { query: { query } }, signal });
-      return (await readData(call)).recipeIds;
+      return readData(call);
     },
     initialData: query === "" ? null : undefined,
     placeholderData: keepPreviousData,

@@ -51,14 +51,14 @@ export function useRecipeResults({
   const search = useRecipeSearch(query);
 
   const catalog = catalogQuery.data;
-  const searchIds = search.data;
+  const searchResult = search.data;
   const favouriteIds = isFavouritesOnly ? allFavouriteIds : null;
   const lacksFavourites = isFavouritesOnly && favouritesQuery.data === undefined;
   const results = useMemo(() => {
-    if (!catalog || searchIds === undefined || lacksFavourites) return undefined;
-    const filter = { searchIds, cuisine, favouriteIds, isShowingAll };
+    if (!catalog || searchResult === undefined || lacksFavourites) return undefined;
+    const filter = { searchResult, cuisine, favouriteIds, isShowingAll };
     return { ...filterRecipes(catalog, filter), catalog, filter };
-  }, [catalog, searchIds, cuisine, favouriteIds, lacksFavourites, isShowingAll]);
+  }, [catalog, searchResult, cuisine, favouriteIds, lacksFavourites, isShowingAll]);
 
   return {
     ...combineLoadables(
@@ -66,7 +66,7 @@ export function useRecipeResults({
       isFavouritesOnly ? [catalogQuery, favouritesQuery] : [catalogQuery],
     ),
     isSearching: query !== searchText.trim() || search.isPlaceholderData,
-    searchError: searchIds === undefined ? search.error : null,
+    searchError: searchResult === undefined ? search.error : null,
     retrySearch: search.refetch,
   };
 }

@@ -1,6 +1,6 @@
 import { addToGroup } from "@/features/foods/domain/arrays";
 
-import type { RankedRecipe } from "./rankedCatalog";
+import type { RankedCatalog, RankedRecipe } from "./rankedCatalog";
 import type { RecipeAssessment } from "./recipeAssessment";
 
 /** The last three hide a recipe. Of several causes, the status is the most serious. */
@@ -28,10 +28,7 @@ function getStatus(assessment: RecipeAssessment): RecipeStatus {
   return assessment.isSuitable ? "suitable" : "unchecked";
 }
 
-export function buildFilterIndex(
-  activeRecipes: RankedRecipe[],
-  archivedRecipes: RankedRecipe[],
-): FilterIndex {
+function buildFilterIndex({ recipes: activeRecipes, archivedRecipes }: RankedCatalog): FilterIndex {
   const recipes = activeRecipes.concat(archivedRecipes);
   const ranksByCuisine = new Map<string, number[]>();
   const ranksById = new Map<number, number>();
@@ -42,4 +39,13 @@ export function buildFilterIndex(
   }
   const statuses = recipes.map(({ assessment }) => getStatus(assessment));
   return { recipes, statuses, activeRanks, ranksByCuisine, ranksById };
+}
+
+const filterIndexesByCatalog = new WeakMap<RankedCatalog, FilterIndex>();
+
+/** Built at the first call for `catalog`, because only the Recipes tab filters. */
+export function getFilterIndex(catalog: RankedCatalog): FilterIndex {
+  const filterIndex = filterIndexesByCatalog.get(catalog) ?? buildFilterIndex(catalog);
+  filterIndexesByCatalog.set(catalog, filterIndex);
+  return filterIndex;
 }

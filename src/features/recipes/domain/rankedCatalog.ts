@@ -2,7 +2,6 @@ import { addToGroup } from "@/features/foods/domain/arrays";
 import type { FoodGuide } from "@/features/foods/domain/foodGuide";
 import type { FoodAssessment } from "@/features/foods/domain/types";
 
-import { buildFilterIndex, type FilterIndex } from "./filterIndex";
 import { hashInteger } from "./hash";
 import type { RecipeIndex, RecipeIndexEntry } from "./recipe";
 import { createRecipeAssessor, type RecipeAssessment } from "./recipeAssessment";
@@ -20,8 +19,9 @@ export interface RankedCatalog {
   nameAssessments: FoodAssessment[];
   /** Highest score first and unscored last, including hidden recipes. */
   recipes: RankedRecipe[];
-  filterIndex: FilterIndex;
-  /** Holds archived recipes too. Only a favourite or a meal plan leads to those. */
+  /** Unsorted. Only a favourite or a meal plan leads to these. */
+  archivedRecipes: RankedRecipe[];
+  /** Holds archived recipes too. */
   recipesById: ReadonlyMap<number, RankedRecipe>;
 }
 
@@ -62,6 +62,6 @@ export function rankCatalog(index: RecipeIndex, guide: FoodGuide): RankedCatalog
   }
 
   const recipes = sortByScore(index.recipes.map(addRecipe));
-  const filterIndex = buildFilterIndex(recipes, index.archivedRecipes.map(addRecipe));
-  return { guide, nameAssessments, recipes, filterIndex, recipesById };
+  const archivedRecipes = index.archivedRecipes.map(addRecipe);
+  return { guide, nameAssessments, recipes, archivedRecipes, recipesById };
 }

@@ -5,3 +5,4 @@ export type RecipeIndexEntry = Schemas["RecipeIndexEntry"];
 export type RecipeDetail = Schemas["RecipeDetail"];
 export type RecipeIngredient = Schemas["RecipeIngredient"];
 export type RecipeSummary = Omit<RecipeIndexEntry, "ingredientIndexes">;
+export type RecipeSearchResult = Schemas["RecipeSearchResult"];

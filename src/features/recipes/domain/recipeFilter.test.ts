@@ -10,7 +10,11 @@ const RECIPES = [
   buildRecipe(4, "Toum", ["garlic"]),
 ];
 const ARCHIVED_RECIPES = [buildRecipe(5, "Broccoli soup", ["broccoli"])];
-const NO_FILTER = { searchIds: null, cuisine: null, favouriteIds: null, isShowingAll: false };
+const NO_FILTER = { searchResult: null, cuisine: null, favouriteIds: null, isShowingAll: false };
+
+function buildSearchResult(recipeIds: number[], titleMatchCount = 0) {
+  return { recipeIds, titleMatchCount };
+}
 
 function listTitles(filter: Partial<RecipeFilter>, guide = buildGuide()) {
   const catalog = buildCatalog(RECIPES, guide, ARCHIVED_RECIPES);
@@ -27,17 +31,27 @@ test("showing all ranks a hidden recipe by its score", () => {
 });
 
 test("search results are ranked by score", () => {
-  expect(listTitles({ searchIds: [2, 3] })).toEqual(["Dal", "Risotto"]);
+  expect(listTitles({ searchResult: buildSearchResult([2, 3]) })).toEqual(["Dal", "Risotto"]);
+});
+
+test("a title match precedes a search result with a higher score", () => {
+  expect(listTitles({ searchResult: buildSearchResult([2, 3], 1) })).toEqual(["Risotto", "Dal"]);
 });
 
 test("without a report, search results keep the search's order", () => {
   const guide = buildGuide({ foodScores: null });
 
-  expect(listTitles({ searchIds: [2, 4, 3] }, guide)).toEqual(["Risotto", "Toum", "Dal"]);
+  expect(listTitles({ searchResult: buildSearchResult([2, 4, 3]) }, guide)).toEqual([
+    "Risotto",
+    "Toum",
+    "Dal",
+  ]);
 });
 
 test("a search id that the catalog lacks is skipped", () => {
-  expect(listTitles({ searchIds: [99, 3] }, buildGuide({ foodScores: null }))).toEqual(["Dal"]);
+  expect(
+    listTitles({ searchResult: buildSearchResult([99, 3]) }, buildGuide({ foodScores: null })),
+  ).toEqual(["Dal"]);
 });
 
 test("a recipe is found under each of its cuisines", () => {
@@ -45,7 +59,9 @@ test("a recipe is found under each of its cuisines", () => {
 });
 
 test("a search within a cuisine lists only that cuisine's matches", () => {
-  expect(listTitles({ searchIds: [1, 2, 3], cuisine: "Italian" })).toEqual(["Risotto"]);
+  expect(listTitles({ searchResult: buildSearchResult([1, 2, 3]), cuisine: "Italian" })).toEqual([
+    "Risotto",
+  ]);
 });
 
 test("a cuisine narrows the favourites", () => {
@@ -61,14 +77,20 @@ test("favourites include an archived recipe", () => {
 });
 
 test("a search narrows the favourites", () => {
-  expect(listTitles({ favouriteIds: new Set([1, 2]), searchIds: [2, 3] })).toEqual(["Risotto"]);
+  expect(
+    listTitles({ favouriteIds: new Set([1, 2]), searchResult: buildSearchResult([2, 3]) }),
+  ).toEqual(["Risotto"]);
 });
 
 test("filtering assesses no ingredient again", () => {
   const catalog = buildCatalog(RECIPES);
   const assessText = jest.spyOn(catalog.guide, "assessText");
 
-  filterRecipes(catalog, { ...NO_FILTER, searchIds: [3, 4], isShowingAll: true });
+  filterRecipes(catalog, {
+    ...NO_FILTER,
+    searchResult: buildSearchResult([3, 4]),
+    isShowingAll: true,
+  });
 
   expect(assessText).not.toHaveBeenCalled();
 });

@@ -1,9 +1,10 @@
-import type { FilterIndex } from "./filterIndex";
+import { type FilterIndex, getFilterIndex } from "./filterIndex";
 import { compareByScore, type RankedCatalog, type RankedRecipe } from "./rankedCatalog";
+import type { RecipeSearchResult } from "./recipe";
 
 export interface RecipeFilter {
-  /** The ids that a search found, most relevant first, or null without a search. */
-  searchIds: number[] | null;
+  /** Null without a search. */
+  searchResult: RecipeSearchResult | null;
   cuisine: string | null;
   /** Set while only favourites are listed. */
   favouriteIds: ReadonlySet<number> | null;
@@ -29,39 +30,46 @@ function getRanks({ ranksById }: FilterIndex, recipeIds: number[]): number[] {
   return recipeIds.map((recipeId) => ranksById.get(recipeId)).filter((rank) => rank !== undefined);
 }
 
-/** The elements of `ranks` that are in `otherRanks`, in the order of `ranks`. */
-function intersectRanks(index: FilterIndex, ranks: number[], otherRanks: number[]): number[] {
-  const isInOtherRanks = new Uint8Array(index.recipes.length);
-  for (const rank of otherRanks) isInOtherRanks[rank] = 1;
-  return ranks.filter((rank) => isInOtherRanks[rank] === 1);
+/** On Hermes, marking the ranks and scanning them in order is faster than a comparison sort. */
+function sortRanks({ activeRanks }: FilterIndex, ranks: number[]): number[] {
+  const isSelected = new Uint8Array(activeRanks.length);
+  for (const rank of ranks) isSelected[rank] = 1;
+  return activeRanks.filter((rank) => isSelected[rank] === 1);
 }
 
 function selectRanks(
-  { filterIndex: index, guide }: RankedCatalog,
-  { searchIds, cuisine, favouriteIds }: RecipeFilter,
+  catalog: RankedCatalog,
+  { searchResult, cuisine, favouriteIds }: RecipeFilter,
 ): number[] {
+  const index = getFilterIndex(catalog);
   const keepCuisine = (ranks: number[]): number[] =>
     cuisine === null
       ? ranks
       : ranks.filter((rank) => index.recipes[rank]!.recipe.cuisine.includes(cuisine));
 
   if (favouriteIds) {
-    const recipeIds = searchIds?.filter((recipeId) => favouriteIds.has(recipeId)) ?? [
+    const recipeIds = searchResult?.recipeIds.filter((id) => favouriteIds.has(id)) ?? [
       ...favouriteIds,
     ];
     return keepCuisine(getRanks(index, recipeIds)).sort((first, second) =>
       compareByScore(index.recipes[first]!, index.recipes[second]!),
     );
   }
+  if (!searchResult) {
+    return cuisine === null ? index.activeRanks : (index.ranksByCuisine.get(cuisine) ?? []);
+  }
+  const { recipeIds, titleMatchCount } = searchResult;
   // Without scores to rank by, the search's own order is kept.
-  if (searchIds && !guide.hasReport) return keepCuisine(getRanks(index, searchIds));
-  const ranks = cuisine === null ? index.activeRanks : (index.ranksByCuisine.get(cuisine) ?? []);
-  return searchIds ? intersectRanks(index, ranks, getRanks(index, searchIds)) : ranks;
+  if (!catalog.guide.hasReport) return keepCuisine(getRanks(index, recipeIds));
+  // Title matches come first, so that "hummus" lists hummus before the wraps that contain it.
+  const titleRanks = sortRanks(index, getRanks(index, recipeIds.slice(0, titleMatchCount)));
+  const otherRanks = sortRanks(index, getRanks(index, recipeIds.slice(titleMatchCount)));
+  return keepCuisine(titleRanks.concat(otherRanks));
 }
 
 /** Selects from the ranked catalog and matches no ingredient again. */
 export function filterRecipes(catalog: RankedCatalog, filter: RecipeFilter): FilteredRecipes {
-  const { recipes, statuses } = catalog.filterIndex;
+  const { recipes, statuses } = getFilterIndex(catalog);
   const ranks = selectRanks(catalog, filter);
   const counts = { suitable: 0, unchecked: 0, allergy: 0, avoid: 0, diet: 0 };
   for (const rank of ranks) counts[statuses[rank]!] += 1;

@@ -6,6 +6,7 @@ from sqlalchemy import RowMapping
 
 from innerleaf.catalog.reference import IngredientReference
 from innerleaf.catalog.text import split_words
+from innerleaf.recipes.schemas import RecipeSearchResult
 from innerleaf.recipes.search.phrase_index import PhraseIndex
 from innerleaf.recipes.search.spelling import Vocabulary
 from innerleaf.recipes.search.synonyms import WORD_SYNONYMS, build_terms
@@ -26,7 +27,11 @@ class SearchEngine:
     def __init__(self, rows: Sequence[RowMapping], reference: IngredientReference) -> None:
         self._reference = reference
         self._vocabulary = build_vocabulary(rows, reference)
-        self._cuisines_by_id = {row["id"]: row["cuisine"] for row in rows}
+        self._all_ids: set[int] = {row["id"] for row in rows}
+        self._ids_by_cuisine: dict[str, set[int]] = {}
+        for row in rows:
+            for cuisine in row["cuisine"]:
+                self._ids_by_cuisine.setdefault(cuisine, set()).add(row["id"])
         self._titles = PhraseIndex((row["id"], row["title"]) for row in rows)
         self._other_texts = PhraseIndex(
             (row["id"], text)
@@ -34,34 +39,33 @@ class SearchEngine:
             for text in [*row["ingredient_names"], *list_labels(row)]
         )
 
-    def find_recipe_ids(self, query: str, cuisine: str) -> list[int]:
-        """An empty `query` or `cuisine` does not filter."""
-        recipe_ids = self._match_query(query) if query.strip() else list(self._cuisines_by_id)
-        if not cuisine:
-            return recipe_ids
-        return [recipe_id for recipe_id in recipe_ids if cuisine in self._cuisines_by_id[recipe_id]]
+    def find_recipes(self, query: str, cuisine: str) -> RecipeSearchResult:
+        """Titles with every term come first, then titles with some, then the other matches."""
+        matching_ids = self._ids_by_cuisine.get(cuisine, set()) if cuisine else self._all_ids
+        if not query.strip():
+            return RecipeSearchResult(recipe_ids=sorted(matching_ids), title_match_count=0)
+        terms = self._parse_query(query)
+        if not terms:
+            return RecipeSearchResult(recipe_ids=[], title_match_count=0)
 
-    def _match_query(self, query: str) -> list[int]:
-        """Every term must match. Titles with all the terms come first, then those with some."""
+        title_ids_by_term = [self._titles.find_recipe_ids(phrases) for phrases in terms]
+        for phrases, title_ids in zip(terms, title_ids_by_term, strict=True):
+            matching_ids = matching_ids & (title_ids | self._other_texts.find_recipe_ids(phrases))
+        full_title_ids = matching_ids.intersection(*title_ids_by_term)
+        any_title_ids = matching_ids & set().union(*title_ids_by_term)
+        return RecipeSearchResult(
+            recipe_ids=[
+                *sorted(full_title_ids),
+                *sorted(any_title_ids - full_title_ids),
+                *sorted(matching_ids - any_title_ids),
+            ],
+            title_match_count=len(full_title_ids),
+        )
+
+    def _parse_query(self, query: str) -> list[set[str]]:
         words = split_words(query)
         spellings_by_index = [
             self._vocabulary.list_spellings(word, may_be_unfinished=index == len(words) - 1)
             for index, word in enumerate(words)
         ]
-        terms = build_terms(spellings_by_index, self._reference)
-        if not terms:
-            return []
-        title_ids_by_term = [self._titles.find_recipe_ids(phrases) for phrases in terms]
-        matching_ids = set.intersection(
-            *(
-                title_ids | self._other_texts.find_recipe_ids(phrases)
-                for phrases, title_ids in zip(terms, title_ids_by_term, strict=True)
-            )
-        )
-        full_title_ids = set.intersection(*title_ids_by_term)
-        any_title_ids = matching_ids & set.union(*title_ids_by_term)
-        return [
-            *sorted(full_title_ids),
-            *sorted(any_title_ids - full_title_ids),
-            *sorted(matching_ids - any_title_ids),
-        ]
+        return build_terms(spellings_by_index, self._reference)

@@ -60,7 +60,7 @@ export function NoRecipesState({
     );
   }
 
-  if (filter.searchIds) {
+  if (filter.searchResult) {
     return (
       <EmptyState
         illustration={magnifierIllustration}

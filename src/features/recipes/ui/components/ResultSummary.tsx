@@ -22,7 +22,8 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
     suitableCount === 0 ? "None suit you" : formatCount(suitableCount, "suits you", "suit you");
   const countText = hasReport ? suitableText : formatCount(listedRecipes.length, "recipe");
   // The first recipe can hold an allergen once the hidden ones are listed.
-  const orderText = listedHiddenCount > 0 ? "highest score first" : "best match first";
+  const orderText =
+    listedHiddenCount > 0 && !filter.searchResult ? "highest score first" : "best match first";
   const hiddenText = filter.isShowingAll
     ? `${formatCount(hiddenCount, "recipe")} shown with a warning`
     : `${formatCount(hiddenCount, "recipe")} hidden`;
