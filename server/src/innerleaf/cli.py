@@ -5,12 +5,14 @@ from pathlib import Path
 
 import typer
 
+from innerleaf.account.cli import app as account_app
 from innerleaf.api import build_api
 from innerleaf.catalog.cli import app as catalog_app
 from innerleaf.migrations import upgrade_database
 from innerleaf.settings import StorageSettings
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(account_app, name="account")
 app.add_typer(catalog_app, name="catalog")
 
 

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import Enum
 from typing import Annotated
@@ -60,6 +61,17 @@ class Database:
         self.create_session = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """For a command, which has no application to keep the pool."""
+    database = Database(database_url)
+    try:
+        async with database.create_session.begin() as session:
+            yield session
+    finally:
+        await database.engine.dispose()
 
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:

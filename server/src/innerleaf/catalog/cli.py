@@ -2,13 +2,11 @@
 
 import asyncio
 import sys
-from collections.abc import AsyncIterator, Coroutine
-from contextlib import asynccontextmanager
+from collections.abc import Coroutine
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from innerleaf.catalog.errors import CatalogError
 from innerleaf.catalog.importer import RecipeImporter
@@ -16,7 +14,7 @@ from innerleaf.catalog.jsonld.documents import read_records
 from innerleaf.catalog.loader import load_starter_recipes
 from innerleaf.catalog.reference import get_reference
 from innerleaf.catalog.starter_recipes import STARTER_RECIPE_DIRECTORY, read_starter_recipes
-from innerleaf.database import Database
+from innerleaf.database import open_transaction
 from innerleaf.settings import StorageSettings
 
 app = typer.Typer(no_args_is_help=True, help="Load or import recipes.")
@@ -49,19 +47,9 @@ def run_command(command: Coroutine[None, None, None]) -> None:
         raise typer.Exit(1) from error
 
 
-@asynccontextmanager
-async def open_transaction(settings: StorageSettings) -> AsyncIterator[AsyncSession]:
-    database = Database(settings.database_url)
-    try:
-        async with database.create_session.begin() as session:
-            yield session
-    finally:
-        await database.engine.dispose()
-
-
 async def load_directory(directory: Path) -> None:
     drafts = read_starter_recipes(directory, get_reference())
-    async with open_transaction(StorageSettings()) as session:
+    async with open_transaction(StorageSettings().database_url) as session:
         counts = await load_starter_recipes(session, drafts)
     typer.echo(
         f"Loaded {len(drafts)} recipes: {counts.added} added, {counts.updated} updated, "
@@ -72,7 +60,7 @@ async def load_directory(directory: Path) -> None:
 async def import_file(path: Path) -> None:
     settings = StorageSettings()
     records = read_records(path)
-    async with open_transaction(settings) as session:
+    async with open_transaction(settings.database_url) as session:
         importer = RecipeImporter(session, path.parent, settings.media_dir)
         with typer.progressbar(
             records, label=f"Importing {len(records)} records", show_pos=True, file=sys.stderr
