@@ -44,6 +44,7 @@ def search_titles(client, user, load_recipes, get_ids_by_title):
         pytest.param("braed", "Gluten-Free Bread", id="swapped-letters"),
         pytest.param("halapeno", "Jalapeño poppers", id="wrong-first-letter"),
         pytest.param("eggpl", "Imam bayildi", id="unfinished-word"),
+        pytest.param("tinga chick", "Chicken tinga", id="unfinished-word-that-is-a-word"),
         pytest.param("egg", "Plain omelette", id="finished-word"),
         pytest.param("bell pepper", "Piperade", id="variety"),
         pytest.param("breakfast", "Piperade", id="course"),

@@ -7,8 +7,10 @@ import type { FoodScore, Ingredient } from "./types";
 export function createFoodMatcher(
   foodScores: FoodScore[],
   ingredients: Ingredient[],
-): (ingredientName: string) => readonly FoodScore[] {
+): (ingredientName: string) => FoodScore[] {
   const reference = getIngredientReference(ingredients);
   const labFoods = new LabFoods(foodScores, reference);
-  return (ingredientName) => labFoods.matchFoods(parseIngredientText(ingredientName, reference));
+  return (ingredientName) => [
+    ...labFoods.matchFoods(parseIngredientText(ingredientName, reference)),
+  ];
 }

@@ -40,14 +40,24 @@ class SearchEngine:
         )
 
     def find_recipes(self, query: str, cuisine: str) -> RecipeSearchResult:
-        """Titles with every term come first, then titles with some, then the other matches."""
-        matching_ids = self._ids_by_cuisine.get(cuisine, set()) if cuisine else self._all_ids
+        """An empty `query` or `cuisine` does not filter."""
+        candidate_ids = self._ids_by_cuisine.get(cuisine, set()) if cuisine else self._all_ids
         if not query.strip():
-            return RecipeSearchResult(recipe_ids=sorted(matching_ids), title_match_count=0)
-        terms = self._parse_query(query)
-        if not terms:
-            return RecipeSearchResult(recipe_ids=[], title_match_count=0)
+            return RecipeSearchResult(recipe_ids=sorted(candidate_ids), title_match_count=0)
 
+        words = split_words(query)
+        spellings_by_index = self._vocabulary.list_spellings(words)
+        result = self._match_terms(build_terms(spellings_by_index, self._reference), candidate_ids)
+        if result.recipe_ids or not words:
+            return result
+        # "smoked chick" is unfinished, although "chick" is a word.
+        earlier_terms = build_terms(spellings_by_index[:-1], self._reference)
+        completions = set(self._vocabulary.list_completions(words[-1]))
+        return self._match_terms([*earlier_terms, completions], candidate_ids)
+
+    def _match_terms(self, terms: list[set[str]], candidate_ids: set[int]) -> RecipeSearchResult:
+        """Titles with every term come first, then titles with some, then the other matches."""
+        matching_ids = candidate_ids if terms else set()
         title_ids_by_term = [self._titles.find_recipe_ids(phrases) for phrases in terms]
         for phrases, title_ids in zip(terms, title_ids_by_term, strict=True):
             matching_ids = matching_ids & (title_ids | self._other_texts.find_recipe_ids(phrases))
@@ -61,11 +71,3 @@ class SearchEngine:
             ],
             title_match_count=len(full_title_ids),
         )
-
-    def _parse_query(self, query: str) -> list[set[str]]:
-        words = split_words(query)
-        spellings_by_index = [
-            self._vocabulary.list_spellings(word, may_be_unfinished=index == len(words) - 1)
-            for index, word in enumerate(words)
-        ]
-        return build_terms(spellings_by_index, self._reference)
