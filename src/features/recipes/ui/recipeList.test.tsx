@@ -49,7 +49,7 @@ test("Show all does not call an unsuitable recipe the best match", async () => {
 
   fireEvent.press(await screen.findByRole("checkbox", { name: "Show all" }));
 
-  expect(await screen.findByText("None suit you · highest score first")).toBeOnTheScreen();
+  expect(await screen.findByText("None suit you · closest titles first")).toBeOnTheScreen();
 });
 
 test("without a report, recipes are listed and allergies still apply", async () => {

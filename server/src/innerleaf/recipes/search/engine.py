@@ -47,16 +47,18 @@ class SearchEngine:
 
         words = split_words(query)
         spellings_by_index = self._vocabulary.list_spellings(words)
-        result = self._match_terms(build_terms(spellings_by_index, self._reference), candidate_ids)
+        result = self._match_words(spellings_by_index, candidate_ids)
         if result.recipe_ids or not words:
             return result
-        # "smoked chick" is unfinished, although "chick" is a word.
-        earlier_terms = build_terms(spellings_by_index[:-1], self._reference)
-        completions = set(self._vocabulary.list_completions(words[-1]))
-        return self._match_terms([*earlier_terms, completions], candidate_ids)
+        # The last word can be unfinished although it is a word, as in "smoked chick".
+        spellings_by_index[-1] += self._vocabulary.list_completions(words[-1])
+        return self._match_words(spellings_by_index, candidate_ids)
 
-    def _match_terms(self, terms: list[set[str]], candidate_ids: set[int]) -> RecipeSearchResult:
+    def _match_words(
+        self, spellings_by_index: list[list[str]], candidate_ids: set[int]
+    ) -> RecipeSearchResult:
         """Titles with every term come first, then titles with some, then the other matches."""
+        terms = build_terms(spellings_by_index, self._reference)
         matching_ids = candidate_ids if terms else set()
         title_ids_by_term = [self._titles.find_recipe_ids(phrases) for phrases in terms]
         for phrases, title_ids in zip(terms, title_ids_by_term, strict=True):

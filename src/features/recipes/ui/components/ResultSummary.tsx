@@ -21,9 +21,9 @@ export function ResultSummary({ results, isSearching }: ResultSummaryProps): Rea
   const suitableText =
     suitableCount === 0 ? "None suit you" : formatCount(suitableCount, "suits you", "suit you");
   const countText = hasReport ? suitableText : formatCount(listedRecipes.length, "recipe");
+  const sortText = filter.searchResult ? "closest titles first" : "highest score first";
   // The first recipe can hold an allergen once the hidden ones are listed.
-  const orderText =
-    listedHiddenCount > 0 && !filter.searchResult ? "highest score first" : "best match first";
+  const orderText = listedHiddenCount > 0 ? sortText : "best match first";
   const hiddenText = filter.isShowingAll
     ? `${formatCount(hiddenCount, "recipe")} shown with a warning`
     : `${formatCount(hiddenCount, "recipe")} hidden`;
