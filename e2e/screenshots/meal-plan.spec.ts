@@ -40,7 +40,10 @@ test("changed allergies", async ({ page, openApp, captureScreen }) => {
   await expect(page.getByRole("button", { name: "Add meal" })).toBeVisible();
   await captureScreen("week-add");
 
-  const excludedFoods = ["salt", "water", "onion", "olive oil", "tomato", "lemon", "black pepper"];
+  const params = { path: { recipe_id: meal!.recipeId } };
+  const { ingredients } = await readData(api.GET("/v1/recipes/{recipe_id}", { params }));
+  const commonFoods = ["salt", "water", "onion", "olive oil", "tomato", "lemon", "black pepper"];
+  const excludedFoods = [...commonFoods, ingredients[0]!.name];
   await api.PATCH("/v1/me", { body: { allergies: ALLERGENS, excludedFoods } });
   await page.reload();
   await expect(page.getByRole("button", { name: "Go back" })).toBeVisible();
