@@ -27,7 +27,7 @@ async def search_recipes(
     snapshot: CurrentSnapshot, query: SearchText = "", cuisine: SearchText = ""
 ) -> RecipeSearchResult:
     """An empty `query` or `cuisine` does not filter."""
-    return snapshot.search.find_recipes(query, cuisine)
+    return snapshot.search_engine.find_recipes(query, cuisine)
 
 
 @router.get("/{recipe_id}", responses=describe_errors(NotFoundError))

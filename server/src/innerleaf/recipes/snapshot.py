@@ -34,14 +34,14 @@ SELECT_ROWS = select(
 class CatalogSnapshot:
     revision: UUID | None
     index_json: CachedJson
-    search: SearchEngine
+    search_engine: SearchEngine
 
 
 def build_snapshot(revision: UUID | None, rows: Sequence[RowMapping]) -> CatalogSnapshot:
     return CatalogSnapshot(
         revision=revision,
         index_json=CachedJson(build_recipe_index(rows).model_dump_json().encode()),
-        search=SearchEngine([row for row in rows if not row["archived"]], get_reference()),
+        search_engine=SearchEngine([row for row in rows if not row["archived"]], get_reference()),
     )
 
 

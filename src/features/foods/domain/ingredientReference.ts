@@ -52,12 +52,8 @@ export class IngredientReference {
   }
 }
 
-// Keyed by the cached response, so an entry is released with the account's query cache.
-const referencesByResponse = new WeakMap<Ingredient[], IngredientReference>();
-
-/** Indexes `ingredients` once, however many reports and screens use them. */
-export function getIngredientReference(ingredients: Ingredient[]): IngredientReference {
-  const reference = referencesByResponse.get(ingredients) ?? new IngredientReference(ingredients);
-  referencesByResponse.set(ingredients, reference);
-  return reference;
-}
+/** Indexes `ingredients` once, and releases the index with the account's query cache. */
+export const getIngredientReference = memoize(
+  (ingredients: Ingredient[]) => new IngredientReference(ingredients),
+  new WeakMap<Ingredient[], IngredientReference>(),
+);

@@ -1,4 +1,5 @@
 import { addToGroup } from "@/features/foods/domain/arrays";
+import { memoize } from "@/features/foods/domain/memoize";
 
 import type { RankedCatalog, RankedRecipe } from "./rankedCatalog";
 import type { RecipeAssessment } from "./recipeAssessment";
@@ -41,11 +42,5 @@ function buildFilterIndex({ recipes: activeRecipes, archivedRecipes }: RankedCat
   return { recipes, statuses, activeRanks, ranksByCuisine, ranksById };
 }
 
-const filterIndexesByCatalog = new WeakMap<RankedCatalog, FilterIndex>();
-
-/** Built at the first call for `catalog`, because only the Recipes tab filters. */
-export function getFilterIndex(catalog: RankedCatalog): FilterIndex {
-  const filterIndex = filterIndexesByCatalog.get(catalog) ?? buildFilterIndex(catalog);
-  filterIndexesByCatalog.set(catalog, filterIndex);
-  return filterIndex;
-}
+/** Built at the first call for a catalog, because only the Recipes tab filters. */
+export const getFilterIndex = memoize(buildFilterIndex, new WeakMap<RankedCatalog, FilterIndex>());
