@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useTextRelativeWidth } from "./useTextRelativeWidth";
 
 const MIN_SIDE_BY_SIDE_WIDTH = 270;
 
 /** True when text is so enlarged, for this phone's width, that it needs a whole line to itself. */
 export function useHasLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  return useTextRelativeWidth() < MIN_SIDE_BY_SIDE_WIDTH;
 }

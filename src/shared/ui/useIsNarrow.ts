@@ -1,9 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useTextRelativeWidth } from "./useTextRelativeWidth";
 
 const MIN_REGULAR_WIDTH = 350;
 
 /** True on a small phone, and on any phone with large text. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useTextRelativeWidth() < MIN_REGULAR_WIDTH;
 }
