@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { FoodIllustration } from "@/features/foods/ui/components/FoodIllustration";
 import { Text } from "@/shared/ui/Text";
+import { useTextRelativeWidth } from "@/shared/ui/useTextRelativeWidth";
 
 import { TitledCard } from "./TitledCard";
 import { useNewestFoodGuide } from "../../application/useNewestFoodGuide";
@@ -16,8 +17,7 @@ const MIN_WIDTH_FOR_ONE_ROW = 360;
 /** Shows nothing until the food guide has loaded, or if no food fits the score. */
 export function RelatedFoods({ scoreKey }: { scoreKey: ScoreKey }): ReactNode {
   const guide = useNewestFoodGuide().data;
-  const { width, fontScale } = useWindowDimensions();
-  const widthClass = width / fontScale < MIN_WIDTH_FOR_ONE_ROW ? "w-1/2" : "w-1/4";
+  const widthClass = useTextRelativeWidth() < MIN_WIDTH_FOR_ONE_ROW ? "w-1/2" : "w-1/4";
   if (!guide) return null;
   const foods = selectRelatedFoods(guide, scoreKey, FOOD_COUNT);
   if (foods.length === 0) return null;
