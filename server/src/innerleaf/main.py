@@ -18,8 +18,15 @@ from innerleaf.recipes.snapshot import SnapshotCache
 from innerleaf.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
+CANCEL_RETRY_SECONDS = 0.1
 
 logger = structlog.get_logger()
+
+
+async def cancel_task(task: asyncio.Task[None]) -> None:
+    """Repeats, because `asyncio.wait_for` in Python 3.11 can swallow a cancellation."""
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCEL_RETRY_SECONDS)
 
 
 @asynccontextmanager
@@ -37,8 +44,7 @@ async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     subscription = asyncio.create_task(app.state.event_hub.maintain_subscription())
     logger.info("api_started")
     yield
-    subscription.cancel()
-    await asyncio.wait([subscription])
+    await cancel_task(subscription)
     await app.state.redis.aclose()
     await app.state.database.engine.dispose()
 
